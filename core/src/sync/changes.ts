@@ -8,6 +8,8 @@ export interface Changes {
   remove?: RowRef[];
 }
 
+export type FindRow = (ref: RowRef) => SyncRow | undefined;
+
 // Older than any real write, so that a creation loses to whatever another device has stored.
 const CREATION_STAMP = new Date(1).toISOString();
 
@@ -31,7 +33,7 @@ export function mergeChanges(...all: Changes[]): Changes {
 /** Stamps each change later than the row it replaces, however wrong the clock is. */
 export function stampChanges(
   { put = [], create = [], remove = [] }: Changes,
-  find: (ref: RowRef) => SyncRow | undefined,
+  find: FindRow,
   now: number,
 ): SyncRow[] {
   const stampFor = (ref: RowRef): string => {
