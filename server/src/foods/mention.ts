@@ -9,10 +9,14 @@ export type FoodRef =
   | { kind: 'new'; key: string; per100g: Nutrition; portionGrams: number; dietTags: DietTag[] | null }
   | { kind: 'unplaced' };
 
+export type Size = 'mini' | 'small' | 'medium' | 'large';
+
 export interface Amount {
   quantity: number;
   /** Null for a bare count or share: "2 eggs", "half a pizza". */
   unit: Unit | null;
+  /** The size of the unit: "a large bag". A size alone ("a large apple") is the unit. */
+  size?: Size;
 }
 
 export interface StatedNumbers extends Partial<Nutrition> {
@@ -26,6 +30,9 @@ export interface FoodMention {
   said: string;
   amount: Amount | null;
   stated: StatedNumbers | null;
-  /** `addition` is the milk in "coffee with milk"; `without` is the butter in "no butter". */
-  role: 'main' | 'addition' | 'without';
+  /**
+   * `addition` is the milk in "coffee with milk", `ingredient` the oil in "spinach cooked in oil" and
+   * `without` the butter in "no butter". Each belongs to the last `main` before it.
+   */
+  role: 'main' | 'addition' | 'ingredient' | 'without';
 }

@@ -1,0 +1,156 @@
+import { isMeasured, type ItemAmount } from '@tracker/core/foods/food-items';
+import type { HouseholdUnit, Locale, MeasuredUnit, Unit } from '@tracker/core/records/vocabulary';
+
+import { baseKeyOf, catalogueFood, portionOf, type CatalogueFood } from './catalogue';
+import { isKind } from './food-kinds';
+import type { Amount, Size } from './mention';
+
+/** What is known of a food's weights. */
+export interface Weights {
+  listed: CatalogueFood | undefined;
+  /** The user's own portion. */
+  ownPortion: number | null;
+  locale: Locale;
+}
+
+const GRAMS: Partial<Record<Unit, number>> = { g: 1, kg: 1000, oz: 28.35, lb: 453.6 };
+const MILLILITRES: Partial<Record<Unit, number>> = {
+  ...{ ml: 1, l: 1000, floz: 29.57, cup: 236.6, tbsp: 14.79, tsp: 4.93 },
+  ...{ pint: 473, shot: 44, splash: 15 },
+};
+const DRINK_MILLILITRES: Partial<Record<Unit, number>> = {
+  glass: 240,
+  mug: 300,
+  can: 355,
+  bottle: 500,
+  bowl: 300,
+};
+const SMALL_AMOUNT_GRAMS: Partial<Record<Unit, number>> = {
+  handful: 30,
+  bite: 15,
+  pat: 7,
+  clove: 3,
+  leaf: 8,
+};
+const SIZE_FACTORS: Record<Size, number> = { mini: 0.45, small: 0.72, medium: 1, large: 1.35 };
+const PIECES: HouseholdUnit[] = ['piece', 'medium', 'bar', 'stick', 'skewer', 'fillet'];
+
+/** What stands in for a unit that a food does not list. Failing these, it is one portion. */
+const STAND_INS: Partial<Record<HouseholdUnit, HouseholdUnit[]>> = {
+  piece: ['slice', 'square', 'wedge', ...PIECES],
+  slice: ['wedge', 'piece', 'square'],
+  wedge: ['slice', 'piece'],
+  square: ['piece'],
+  stick: ['piece'],
+  skewer: ['stick'],
+  fillet: ['piece'],
+  leaf: ['piece', 'slice'],
+  bar: ['piece'],
+  whole: ['piece', 'medium'],
+  bowl: ['plate'],
+  plate: ['bowl'],
+  bag: ['packet'],
+  packet: ['bag', 'pot', 'carton'],
+  pot: ['carton', 'packet'],
+  carton: ['pot', 'packet', 'bag'],
+};
+
+// A user's portion up to this many pieces is their size of one piece; above it, it is several.
+const MAX_PIECE_RATIO = 1.75;
+
+function isSize(unit: Unit | null): unit is Size {
+  return unit !== null && unit in SIZE_FACTORS;
+}
+
+function baseOf(food: CatalogueFood): CatalogueFood {
+  return catalogueFood(baseKeyOf(food)) ?? food;
+}
+
+export function listedGrams(food: CatalogueFood, unit: HouseholdUnit, locale: Locale): number | undefined {
+  const own = food.units[`${unit}@${locale}`] ?? food.units[unit];
+  // A variant of the same weight has its base's units. A dry or dried one does not.
+  return (
+    own ?? (food.variantOf && baseOf(food).portion === food.portion ? baseOf(food).units[unit] : undefined)
+  );
+}
+
+function densityOf(food: CatalogueFood | undefined): number {
+  if (!food || isKind(food, 'drink')) return food?.density ?? 1;
+  return food.density ?? baseOf(food).density ?? (food.per100g.kcal > 330 ? 0.5 : 0.7);
+}
+
+function gramsOfMeasure(unit: MeasuredUnit, food: CatalogueFood | undefined): number {
+  // "12 oz of juice" is a volume.
+  const meant = unit === 'oz' && isKind(food, 'drink') ? 'floz' : unit;
+  return GRAMS[meant] ?? (MILLILITRES[meant] ?? 1) * densityOf(food);
+}
+
+function gramsOfHouseholdUnit(unit: HouseholdUnit, food: CatalogueFood, locale: Locale): number | undefined {
+  const listed = listedGrams(food, unit, locale);
+  if (listed !== undefined) return listed;
+  if (isSize(unit)) {
+    const medium =
+      food.units.medium ?? Math.max(food.units.piece ?? 0, gramsOfOne(food, locale) ?? food.portion);
+    return medium * SIZE_FACTORS[unit];
+  }
+  const millilitres = MILLILITRES[unit] ?? (isKind(food, 'drink') ? DRINK_MILLILITRES[unit] : undefined);
+  if (millilitres !== undefined) return millilitres * densityOf(food);
+  const standIns = (STAND_INS[unit] ?? []).map((other) => listedGrams(food, other, locale));
+  return standIns.find((grams) => grams !== undefined) ?? SMALL_AMOUNT_GRAMS[unit];
+}
+
+/** What a bare count counts. */
+function gramsOfOne(food: CatalogueFood, locale: Locale): number | undefined {
+  if (isKind(food, 'drink')) return undefined;
+  return food.units.piece === undefined &&
+    food.units.medium !== undefined &&
+    !isKind(food, 'fruit', 'vegetable')
+    ? undefined
+    : PIECES.map((unit) => listedGrams(food, unit, locale)).find((grams) => grams !== undefined);
+}
+
+/** A food's sizes are those of its natural unit, such as a drink's cup or a snack's bag. */
+function gramsOfSizedUnit(unit: HouseholdUnit, size: Size, food: CatalogueFood, plain: number): number {
+  const { small, medium, large } = food.units;
+  const isServedIn =
+    ['cup', 'glass', 'mug', 'serving'].includes(unit) && isKind(food, 'drink') && unit !== 'glass';
+  const isBag = unit === 'bag' || unit === 'packet';
+  const isInRange = plain >= (small ?? medium ?? Infinity) && plain <= (large ?? medium ?? 0);
+  const isNatural = isServedIn || isBag || unit === 'serving' || (isInRange && !(unit in MILLILITRES));
+  return (isNatural ? food.units[size] : undefined) ?? plain * SIZE_FACTORS[size];
+}
+
+function gramsOfUnit(
+  { unit, size, quantity }: Amount,
+  { listed, ownPortion, locale }: Weights,
+): number | null {
+  if (isMeasured(unit)) return gramsOfMeasure(unit, listed);
+  if (!listed) {
+    const factor = SIZE_FACTORS[size ?? (isSize(unit) ? unit : 'medium')];
+    const grams = (unit && (MILLILITRES[unit] ?? SMALL_AMOUNT_GRAMS[unit])) ?? ownPortion;
+    return ownPortion === null || grams === null ? null : grams * factor;
+  }
+  const typical = portionOf(listed, locale);
+  const portion = ownPortion ?? typical;
+  if (unit === null) {
+    // Half a pizza is half of the whole, where two pancakes are two pieces.
+    const whole = quantity < 1 || isKind(listed, 'filled') ? listed.units.whole : undefined;
+    const one = gramsOfOne(listed, locale) ?? whole;
+    return one === undefined || (one === typical && portion < one * MAX_PIECE_RATIO) ? portion : one;
+  }
+  const plain = (unit === 'serving' ? undefined : gramsOfHouseholdUnit(unit, listed, locale)) ?? portion;
+  return size ? gramsOfSizedUnit(unit, size, listed, plain) : plain;
+}
+
+/** The amount as an item shows it, with its weight where one can be told. */
+export function weigh(amount: Amount | null, weights: Weights): ItemAmount {
+  const given = amount ?? { quantity: 1, unit: 'serving' };
+  const each = gramsOfUnit(given, weights);
+  const isCounted = weights.listed !== undefined && gramsOfOne(weights.listed, weights.locale) !== undefined;
+  const unit = given.unit === 'oz' && isKind(weights.listed, 'drink') ? 'floz' : given.unit;
+  return {
+    quantity: given.quantity,
+    unit: unit ?? (isCounted ? 'piece' : 'serving'),
+    grams: each === null ? null : each * given.quantity,
+  };
+}
