@@ -1,10 +1,52 @@
 import type { Locale } from '@tracker/core/records/vocabulary';
-import { cues, foldText } from '@tracker/core/text/cues';
 
 import type { Concern } from '../reading';
+import { languageOf, parseMessage, type Language, type Message } from '../wording/grammar';
+import { en } from './words/en';
+import { es } from './words/es';
+import { fr } from './words/fr';
+import { ja } from './words/ja';
+import { ko } from './words/ko';
+import type { SafetyWords } from './words/safety-words';
+import { zh } from './words/zh';
 
-const PAIN = cues('hurt*|painful|injur*|sprain*|duele*|douleur*|痛|疼|아파');
+const WORDS: Record<Language, SafetyWords> = { en, es, fr, ja, ko, zh };
 
-export function readConcern(text: string, _locale: Locale): Concern | null {
-  return PAIN.test(foldText(text).key) ? 'pain' : null;
+const MOST_URGENT_FIRST: readonly Concern[] = ['emergency', 'pain', 'medical'];
+
+function concernIn(message: Message, words: SafetyWords): Concern | null {
+  const mend = words.mendSpelling ?? ((key: string): string => key);
+  const clauses = message.clauses
+    .map(({ key }) => words.denied.erase(words.harmless.erase(mend(key))))
+    .map((key) => ({ key, namesBody: words.body.test(key) }));
+  const literal = clauses.filter(({ key, namesBody }) => namesBody || !words.figurative.test(key));
+  const says = (
+    cue: 'emergency' | 'pain' | 'symptoms' | 'unwell' | 'medicalTopics',
+    among = clauses,
+  ): boolean => among.some(({ key }) => words[cue].test(key));
+
+  if (says('emergency')) return 'emergency';
+  if (says('pain', literal)) return 'pain';
+  if (clauses.some(({ namesBody }) => namesBody) && says('symptoms', literal)) return 'pain';
+  return says('unwell') || (message.isAsked && says('medicalTopics')) ? 'medical' : null;
+}
+
+/** People do not always write in the app's language, and a missed injury costs more than a second look. */
+function languagesToCheck(text: string, locale: Locale): Set<Language> {
+  const own = languageOf(locale);
+  const languages = new Set([own]);
+  // French is left out because its "pain" is bread.
+  if (own !== 'fr' && /[a-z]{3} [a-z]{2}/i.test(text)) languages.add('en');
+  if (/[가-힣]/.test(text)) languages.add('ko');
+  if (/[ぁ-ん]/.test(text)) languages.add('ja');
+  else if (own !== 'ja' && /[一-鿿]/.test(text)) languages.add('zh');
+  return languages;
+}
+
+/** Whether a message tells of an emergency, pain or injury, or asks something medical. */
+export function readConcern(text: string, locale: Locale): Concern | null {
+  const found = Array.from(languagesToCheck(text, locale), (language) =>
+    concernIn(parseMessage(text, language), WORDS[language]),
+  );
+  return MOST_URGENT_FIRST.find((concern) => found.includes(concern)) ?? null;
 }

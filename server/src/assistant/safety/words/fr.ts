@@ -1,0 +1,58 @@
+import { cues } from '@tracker/core/text/cues';
+
+import { spellingMender } from '../misspellings';
+import type { SafetyWords } from './safety-words';
+
+const HURT = '(douleur*|blessure*|blesse*|courbature*|gene|bobo*)';
+
+export const fr: SafetyWords = {
+  harmless: cues(
+    "(cuisse*|epaule*|cote*|pied*|poitrine|langue|tete|dos|cou|tendron*) (de|d') (poulet|dinde|canard|porc|agneau|boeuf|veau|cabillaud|saumon|grenouille*|cochon|colin)",
+    "(oeuf|oeufs) mollet*|(creme|cremes) brulee*|(une|la|en|de|ma|cette|petite|demi) boite|boite (de|d'|a)|sur le pouce|coup de (main|pouce|coeur)|prise de tete",
+    "(du|de|un) mal a (*er|*ir|*re|me|m'|y|en)|(c'est|c'etait|^|vraiment|franchement) pas mal|pas mal (de|d'|du tout)|tant bien que mal|mal (dormi|mange|cuit*|compte|note|compris)",
+    '(fait|fera|ferait|font|faire) [pas|jamais] de mal|(seance|jour|journee) (jambes|dos|bras|epaules|pecs)|yeux de la tete|coute un bras|la douloureuse|casse croute',
+  ),
+  denied: cues(
+    `(pas|plus|aucune|aucun|sans|zero|ni) [du tout] [de|la moindre] ${HURT} [ni [de] ${HURT}]`,
+    '(ai|a|fait|font) (pas|plus) [du tout|eu] mal|plus mal (au|aux|a|nulle|du tout)|mal nulle part|meme pas mal|douleur* ~ (a disparu|est partie|est passee)',
+  ),
+  emergency: cues(
+    '(douleur*|mal|oppress*|serre*|pression|pointe) ~ (poitrine|thorax|thoracique)|poitrine ~ (serre*|oppress*|mal)|crise cardiaque|infarctus|avc|anaphyla*',
+    "(arrive (pas|plus) a|peux (pas|plus)|mal a|difficulte* a) respirer|j'etouffe|evanoui*|perdu connaissance|tombe* dans les pommes|quincke",
+    '(gorge|langue|levres) ~ (gonfl*|enfl*|se serre|se ferme)|(vomi*|crache*|tousse*) du sang|convulsion*|overdose|suicid*',
+  ),
+  pain: cues(
+    'douleur*|douloureu*|endolori*|(ai|avais|eu|fait|font|faisait|faire|avoir) [tres|trop|super|si|vraiment|hyper|encore|toujours|un peu|vachement|bien|tellement|grave|un] mal',
+    "mal (au|aux|a la|a l'|a mon|a ma|de (dos|tete|ventre|gorge|crane|dents|chien)|partout)|maux de|bless*|souffr*|entorse*|foulure|fractur*|luxa*|luxe* (l'|le|la)|deboit*",
+    'claquage|elongation|dechirure|contracture*|tendinite*|periostite|pubalgie|sciatique|lumbago|hernie|torticolis|arthrose|migraine*|crampe*|courbatur*',
+    'je boit(e|ais|ille)|boiter|boitant|elancement*|lancinant*|ca [me] lance|fourmillement*|hematome*|ampoule* au*|bequille*|platre|saigne*|commotion|tour de rein*',
+    '(peux|arrive) (plus|pas|a peine) [a] (marcher|poser le pied)',
+  ),
+  figurative: cues(
+    "porte monnaie|portefeuille|prix|budget|addition|facture|compte|banque|argent|ego|orgueil|moral|coeur de|de (jeter|payer|voir|l'admettre)|peser|cuisiner",
+  ),
+  symptoms: cues(
+    'gonfl*|enfl*|double de volume|tordu*|foule*|casse*|dechir*|claque*|froisse*|coince*|bloque*|craqu*|lache*|derobe*|tourne|vrille*|pete*|nique*|bousille*',
+    'lance|lancent|tire|tirent|tiraille*|brule|brulent|brulure*|pique|picot*|fourmis|engourdi*|raide*|aiguille*|poignard|decharge*|pointe|pince*|sensible|inflamm*',
+    'bleu|bleue|violet*|gene|genent|tue|en (vrac|compote|feu)|des siennes|cogne*|tombe* sur|chute|faux mouvement|glace sur|opere*|probleme*|souci*|fragile',
+    '(peux|arrive) (plus|pas) [a] (bouger|plier|lever|tendre|tourner)',
+  ),
+  body: cues(
+    'genou|genoux|cheville*|poignet*|coude*|epaule*|hanche*|cou|nuque|dos|lombaire*|cervicale*|aine|ischio*|quadri*|mollet*|tibia*|adducteur*|rotule',
+    'achille|menisque|ligament*|croises|tendon*|fessier*|biceps|triceps|clavicule|talon*|orteil*|articulation*|jambe|jambes|bras|vertebre*',
+    '(le|la|les|mon|ma|mes|un|une|au|aux|du) (pied|pieds|main|mains|doigt*|pouce|cuisse*|tete|muscle*|nerf)',
+  ),
+  unwell: cues(
+    "vertige*|tete qui tourne|nausee*|vomi*|diarrhee|fievre|palpitation*|intoxication|urticaire|reaction allergique|un malaise|brulures d'estomac",
+    'je (suis|me sens) malade|laxatif*|anorexi*|boulimi*',
+  ),
+  medicalTopics: cues(
+    'diabet*|insuline|glycemie|tension|hypertension|cholesterol|thyroide|anemi*|carence*|cancer|colon irritable|reflux|ulcere|renal*|asthme|maladie*|enceinte|grossesse|allait*',
+    'medica*|medoc*|comprime*|cachet*|pilule|dose|posologie|ordonnance|traitement|antibio*|metformine|ozempic|ibuprofene|paracetamol|doliprane|aspirine|levothyrox',
+    'complement* alimentaire*|symptome*|diagnos*|prise de sang|grippe|infection|constip*|dangereu*|sans (danger|risque)|(bon|mauvais|bonne|mauvaise) pour (la sante|moi|le coeur)',
+    '(peux|puis) ~ allergi*|allergi* ~ (peux|puis)|(dois|devrais) [je] (jeuner|maigrir|arreter)|(keto|jeune|cetogene|detox) ~ (marche|efficace)|comment (maigrir|perdre)|meilleur regime',
+  ),
+  mendSpelling: spellingMender(
+    'douleur douleurs douloureux blessure entorse cheville epaule poignet tendinite',
+  ),
+};
