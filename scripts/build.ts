@@ -1,6 +1,6 @@
 // Builds the server and the browser app, each only if its sources changed.
 // Usage: npm run build [-- --only server|web] [-- --web-dir <folder>]
-import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { parseArgs, promisify } from 'node:util';
@@ -57,6 +57,8 @@ async function bundleServer(outdir: string): Promise<void> {
     // The bundled CommonJS libraries call `require` for Node's own modules.
     banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
   });
+  // The catalogue is read from beside the code that loads it.
+  cpSync('server/src/foods/catalogue', join(outdir, 'catalogue'), { recursive: true });
 }
 
 async function precompress(file: string): Promise<void> {

@@ -9,7 +9,7 @@ export async function startServer(
   services: Omit<Services, 'database'>,
 ): Promise<Listener> {
   try {
-    const listener = await listen(createApp({ ...services, database }), services.settings);
+    const listener = await listen(await createApp({ ...services, database }), services.settings);
     return { url: listener.url, close: () => listener.close().finally(closeDatabase) };
   } catch (error) {
     await closeDatabase();

@@ -65,7 +65,7 @@ export interface AppleSettings {
   keyId: string;
   privateKeyFile: string;
   issuer: string;
-  publicUrl: string;
+  redirectUri: string;
 }
 
 export interface AppStoreSettings {
@@ -126,7 +126,7 @@ function readApple(environment: Environment): AppleSettings | undefined {
     keyId: given.APPLE_KEY_ID,
     privateKeyFile: given.APPLE_PRIVATE_KEY_FILE,
     issuer: given.APPLE_ISSUER,
-    publicUrl: given.PUBLIC_URL,
+    redirectUri: `${given.PUBLIC_URL}/auth/apple/callback`,
   };
 }
 

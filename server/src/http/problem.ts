@@ -25,6 +25,7 @@ export function notFound(): never {
 export function answerWithProblem(log: Logger): ErrorHandler {
   return (error, context) => {
     if (error instanceof Problem) {
+      if (error.status >= 500) log.warn({ problem: error.code }, 'An outside service failed');
       return context.json<ApiProblem>({ error: error.code, message: error.message }, error.status);
     }
     log.error({ error }, 'A request failed');

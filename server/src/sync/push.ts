@@ -27,7 +27,7 @@ function clampClock(row: SyncRow, stored: SyncRow | undefined, now: number): Syn
 }
 
 /** Stores the rows that win, and returns the server's version of every row not stored as it was sent. */
-async function merge(
+export async function mergeRows(
   transaction: Database,
   userId: string,
   rows: SyncRow[],
@@ -64,7 +64,7 @@ export async function pushRows(
     else valid.push(parsed);
   });
   const rows = await withAccount(database, userId, (transaction) =>
-    merge(transaction, userId, valid, now.getTime()),
+    mergeRows(transaction, userId, valid, now.getTime()),
   );
   return { rows, rejected };
 }
