@@ -114,12 +114,16 @@ export function findNames({ text, folded, language }: Message, usuals: readonly 
     );
 }
 
+/** A name's words between spaces, so that one name includes another only in whole words. */
+export function spacedKey(name: string): string {
+  return ` ${nameKeys(name).join(' ')} `;
+}
+
 /** The usuals with a name that holds these words; with `side`, only at that end of the name. */
 export function usualsNamedInPart(said: string, usuals: readonly Usual[], side?: 'start' | 'end'): Usual[] {
-  const framed = (keys: string[]): string => ` ${keys.join(' ')} `;
-  const part = framed(nameKeys(said));
+  const part = spacedKey(said);
   const holdsPart = (name: string): boolean => {
-    const whole = framed(nameKeys(name));
+    const whole = spacedKey(name);
     if (side) return side === 'start' ? whole.startsWith(part) : whole.endsWith(part);
     return whole.includes(part);
   };

@@ -18,6 +18,8 @@ export interface MemoryReading {
   learn: Lesson[];
   /** Ids of memory items. */
   forget: string[];
+  /** The user took back something that was not in memory. */
+  nothingToForget?: boolean;
 }
 
 export type Question =

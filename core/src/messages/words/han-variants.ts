@@ -1,2 +1,0 @@
-export const TRADITIONAL = '個記';
-export const SIMPLIFIED = '个记';

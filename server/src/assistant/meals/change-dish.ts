@@ -1,0 +1,60 @@
+import { MACROS, multiplyNutrition, roundNutrition } from '@tracker/core/diary/nutrition';
+import type { MealItem, Nutrition } from '@tracker/core/records/meals';
+
+import type { FoodMention } from '../../foods/mention';
+import { resolveFoods } from '../../foods/resolve-foods';
+import { listedFoodOf, nearestItem } from './item-foods';
+import { served, type ItemContext, type Served } from './served';
+
+// A part that would be more than this of a usual is unlikely to be in it at that size.
+const LARGEST_GUESSED_SHARE = 0.85;
+
+function minus(whole: Nutrition, part: Nutrition): Nutrition {
+  const left = { ...multiplyNutrition(whole, 1), kcal: Math.max(0, whole.kcal - part.kcal) };
+  for (const macro of MACROS) left[macro] = left[macro] && Math.max(0, left[macro] - (part[macro] ?? 0));
+  return roundNutrition(left);
+}
+
+/** Resolves the dish with and without the change, and takes the difference off the item as it stands. */
+function changeInside(items: MealItem[], index: number, mention: FoodMention, context: ItemContext): Served {
+  const item = items[index]!;
+  const dish: FoodMention = {
+    food: { kind: 'catalogue', key: listedFoodOf(item, context)?.key ?? '' },
+    said: item.name,
+    amount: item.grams ? { quantity: item.grams, unit: 'g' } : null,
+    stated: null,
+    role: 'main',
+  };
+  const [plain = item] = resolveFoods([dish], context).items;
+  const changed = resolveFoods([dish, mention], context);
+  const [host = plain, ...beside] = changed.items;
+  const lighter = { ...item, ...minus(item, minus(plain, host)) };
+  return served(items.toSpliced(index, 1, lighter, ...beside), { foods: changed.foods });
+}
+
+/** A usual saved as bare numbers has no parts, so an ordinary helping of the food comes off it. */
+function takeOffEstimate(items: MealItem[], mention: FoodMention, context: ItemContext): MealItem[] | null {
+  const index = items.findLastIndex((item) => item.usualMealId && !item.foodId);
+  const item = items[index];
+  const [part] = resolveFoods([{ ...mention, role: 'addition' }], context).items;
+  if (!item || !part) return null;
+  const taken = multiplyNutrition(part, item.quantity);
+  return taken.kcal <= item.kcal * LARGEST_GUESSED_SHARE
+    ? items.with(index, { ...item, ...minus(item, taken) })
+    : null;
+}
+
+export function leaveOut(items: MealItem[], mention: FoodMention, context: ItemContext): Served {
+  const { index, likeness } = nearestItem(items, mention, context);
+  const isWholeUsual = items[index]?.usualMealId && !items[index].foodId;
+  if (likeness === 'inside') return changeInside(items, index, mention, context);
+  if (likeness && !isWholeUsual) return served(items.toSpliced(index, 1));
+  const lighter = takeOffEstimate(items, mention, context);
+  return lighter ? served(lighter) : served(items, { snags: [{ kind: 'notInMeal', name: mention.said }] });
+}
+
+/** Puts a food in place of the like part of a dish, as oat milk in a latte. Null when no dish has one. */
+export function swapInside(items: MealItem[], mention: FoodMention, context: ItemContext): Served | null {
+  const { index, likeness } = nearestItem(items, mention, context);
+  return likeness === 'inside' ? changeInside(items, index, mention, context) : null;
+}

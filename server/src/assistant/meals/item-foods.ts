@@ -1,0 +1,46 @@
+import type { FoodDraft, MealItem } from '@tracker/core/records/meals';
+import { spacedKey } from '@tracker/core/usuals/name-matches';
+
+import { baseKeyOf, catalogueFood, type CatalogueFood } from '../../foods/catalogue';
+import { partOf } from '../../foods/dish-parts';
+import { findSource } from '../../foods/food-sources';
+import type { FoodMention } from '../../foods/mention';
+import type { ItemContext } from './served';
+
+export function foodOf(item: MealItem, { ownFoods, drafts }: ItemContext): FoodDraft | undefined {
+  const isItems = (food: FoodDraft): boolean => food.id === item.foodId;
+  return ownFoods.find(isItems) ?? drafts.find(isItems);
+}
+
+export function listedFoodOf(item: MealItem, context: ItemContext): CatalogueFood | undefined {
+  return catalogueFood(foodOf(item, context)?.key ?? '');
+}
+
+/** How near a named food is to an item: "the rice" is the brown rice, and oat milk is akin to milk. */
+export type Likeness = 'same' | 'akin' | 'inside' | null;
+
+function likeness(item: MealItem, mention: FoodMention, context: ItemContext): Likeness {
+  const source = findSource(mention, context);
+  if (source && source.food.id === item.foodId) return 'same';
+  if (mention.said && spacedKey(item.name).includes(spacedKey(mention.said))) return 'same';
+  const [dish, named] = [listedFoodOf(item, context), source?.listed];
+  if (!dish || !named) return null;
+  if (baseKeyOf(dish) === baseKeyOf(named)) return 'akin';
+  if (partOf({ listed: dish, amount: item }, named)) return 'inside';
+  const words = new Set(dish.key.split('-'));
+  return dish.group === named.group && named.key.split('-').some((word) => words.has(word)) ? 'akin' : null;
+}
+
+/** The position of the item that is most like the food, the last of equals, and how like it is. */
+export function nearestItem(
+  items: readonly MealItem[],
+  mention: FoodMention,
+  context: ItemContext,
+): { index: number; likeness: Likeness } {
+  const foodId = findSource(mention, context)?.food.id;
+  const exact = items.findLastIndex((item) => item.foodId === foodId);
+  if (exact >= 0) return { index: exact, likeness: 'same' };
+  const all = items.map((item) => likeness(item, mention, context));
+  const best = (['same', 'akin', 'inside'] as const).find((kind) => all.includes(kind)) ?? null;
+  return { index: best ? all.lastIndexOf(best) : -1, likeness: best };
+}
