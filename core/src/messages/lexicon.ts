@@ -1,6 +1,5 @@
 import { parseNumber } from '../text/numbers';
-import type { Language } from './language';
-import { MESSAGE_WORDS } from './language';
+import { MESSAGE_WORDS, type Language } from './language';
 import { anyOf, hasPhrase, type Phrases } from './phrases';
 import type { Slot, TimeHint } from './when';
 import type { MessageWords } from './words/message-words';
@@ -26,7 +25,7 @@ export type Meaning =
 
 export interface LexiconEntry {
   phrases: Phrases;
-  read: (folded: string) => Meaning;
+  read: (key: string) => Meaning;
 }
 
 const DIGITS = '(\\d )?\\d/\\d, #([.,]#)?';
@@ -41,32 +40,32 @@ function time(hint: TimeHint): Meaning {
   return { kind: 'time', hint };
 }
 
-function digitsIn(folded: string): number[] {
-  return (folded.match(/\d+/g) ?? []).map(Number);
+function digitsIn(key: string): number[] {
+  return (key.match(/\d+/g) ?? []).map(Number);
 }
 
 function wholeNumbers(words: MessageWords): [number, Phrases][] {
   return Array.from({ length: 12 }, (_, at) => [12 - at, words.numbers[12 - at] ?? '']);
 }
 
-function countIn(folded: string, words: MessageWords): number {
-  return digitsIn(folded)[0] ?? wholeNumbers(words).find(([, names]) => hasPhrase(folded, names))?.[0] ?? 1;
+function countIn(key: string, words: MessageWords): number {
+  return digitsIn(key)[0] ?? wholeNumbers(words).find(([, names]) => hasPhrase(key, names))?.[0] ?? 1;
 }
 
-function readClock(folded: string, words: MessageWords): Meaning {
-  const hour = countIn(folded, words);
-  const minute = digitsIn(folded)[1] ?? (hasPhrase(folded, words.halfPast) ? 30 : 0);
+function readClock(key: string, words: MessageWords): Meaning {
+  const hour = countIn(key, words);
+  const minute = digitsIn(key)[1] ?? (hasPhrase(key, words.halfPast) ? 30 : 0);
   if (hour > 24 || minute > 59) return WORD;
-  const isPm = hasPhrase(folded, words.pm);
-  const isMarked = isPm || hasPhrase(folded, words.am);
+  const isPm = hasPhrase(key, words.pm);
+  const isMarked = isPm || hasPhrase(key, words.am);
   const fullHour = isMarked ? (hour % 12) + (isPm ? 12 : 0) : hour;
-  const isDayClock = hour > 12 || /(?<!\d)0\d[:h]|\d ?h(?![a-z])/.test(folded);
+  const isDayClock = hour > 12 || /(?<!\d)0\d[:h]|\d ?h(?![a-z])/.test(key);
   return time({ clock: { minutes: fullHour * 60 + minute, either: !isMarked && !isDayClock } });
 }
 
-function readDate(folded: string, words: MessageWords): Meaning {
-  const named = words.months.findIndex((month) => hasPhrase(folded, month)) + 1;
-  const [month = 0, day = 0] = named ? [named, ...digitsIn(folded)] : digitsIn(folded);
+function readDate(key: string, words: MessageWords): Meaning {
+  const named = words.months.findIndex((month) => hasPhrase(key, month)) + 1;
+  const [month = 0, day = 0] = named ? [named, ...digitsIn(key)] : digitsIn(key);
   if (month < 1 || month > 12 || day < 1 || day > 31) return WORD;
   return time({ date: [month, day].map((part) => String(part).padStart(2, '0')).join('-') });
 }
@@ -77,7 +76,7 @@ function timeEntries(words: MessageWords): LexiconEntry[] {
     phrases.replace(/%/g, anyOf(['(?<!\\d)\\d\\d?(?!\\d)', ...spelled].join(', ')));
   const ago = (phrases: Phrases, hintFor: (count: number) => TimeHint): LexiconEntry => ({
     phrases: withCount(phrases),
-    read: (folded) => time(hintFor(countIn(folded, words))),
+    read: (key) => time(hintFor(countIn(key, words))),
   });
   return [
     ...words.moments.map(([phrases, daysAgo, slot]) => fixed(phrases, time({ daysAgo, slot }))),
@@ -85,10 +84,10 @@ function timeEntries(words: MessageWords): LexiconEntry[] {
     ...words.weekdays.map((phrases, weekday) => fixed(phrases, time({ weekday }))),
     ...Object.entries(words.slots).map(([slot, phrases]) => fixed(phrases, time({ slot: slot as Slot }))),
     fixed(words.lastWeek, time({ lastWeek: true })),
-    { phrases: withCount(words.clock), read: (folded) => readClock(folded, words) },
+    { phrases: withCount(words.clock), read: (key) => readClock(key, words) },
     {
       phrases: words.date.replace(/@/g, anyOf(words.months.join(', '))),
-      read: (folded) => readDate(folded, words),
+      read: (key) => readDate(key, words),
     },
     ago(words.daysAgo, (daysAgo) => ({ daysAgo })),
     ago(words.hoursAgo, (hours) => ({ minutesAgo: hours * 60 })),
@@ -105,7 +104,7 @@ function buildLexicon(language: Language): LexiconEntry[] {
     ...Object.entries(words.numbers).map(([value, phrases]) =>
       fixed(phrases, { kind: 'number', value: Number(value) }),
     ),
-    { phrases: DIGITS, read: (folded) => ({ kind: 'number', value: parseNumber(folded, locale) ?? 0 }) },
+    { phrases: DIGITS, read: (key) => ({ kind: 'number', value: parseNumber(key, locale) ?? 0 }) },
     ...PLAIN_KINDS.map((kind) => fixed(words[kind], { kind })),
     fixed('×', { kind: 'counter' }),
     fixed('[+&]', { kind: 'joiner' }),

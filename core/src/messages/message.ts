@@ -1,22 +1,19 @@
 import type { Locale } from '../records/vocabulary';
+import { foldText, type FoldedText } from '../text/cues';
 import { languageOf, type Language } from './language';
-import { foldText, tidyText } from './phrases';
 import { tokenise, type Token } from './tokens';
 
-/** A text prepared for reading. Every span refers to both `text` and `folded`. */
-export interface Message {
-  text: string;
-  folded: string;
+/** A text prepared for reading. */
+export interface Message extends FoldedText {
   language: Language;
   tokens: Token[];
 }
 
-export function messageIn(language: Language, typed: string): Message {
-  const text = tidyText(typed);
-  const folded = foldText(text);
-  return { text, folded, language, tokens: tokenise(folded, language) };
+export function messageIn(language: Language, { text, key }: FoldedText): Message {
+  return { text, key, language, tokens: tokenise(key, language) };
 }
 
 export function parseMessage(typed: string, locale: Locale): Message {
-  return messageIn(languageOf(tidyText(typed), locale), typed);
+  const folded = foldText(typed);
+  return messageIn(languageOf(folded.text, locale), folded);
 }

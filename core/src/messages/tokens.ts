@@ -1,24 +1,25 @@
+import type { Span } from '../text/cues';
 import type { Language } from './language';
 import { lexiconOf, type Meaning } from './lexicon';
-import { findPhrases, type Span } from './phrases';
+import { findPhrases } from './phrases';
 import type { TimeHint } from './when';
 
 export type Token = Span & Meaning;
 
-/** Splits a folded message into the phrases that the lexicon knows, longest first, and the words between. */
-export function tokenise(folded: string, language: Language): Token[] {
+/** Splits a message into the phrases that the lexicon knows, longest first, and the words between. */
+export function tokenise(key: string, language: Language): Token[] {
   const found = lexiconOf(language).flatMap((entry) =>
-    findPhrases(folded, entry.phrases).map((span) => ({ ...span, entry })),
+    findPhrases(key, entry.phrases).map((span) => ({ ...span, entry })),
   );
   found.sort((a, b) => b.end - b.start - (a.end - a.start));
-  const unclaimed = folded.split('');
-  const claimed = new Uint8Array(folded.length);
+  const unclaimed = key.split('');
+  const claimed = new Uint8Array(key.length);
   const tokens: Token[] = [];
   for (const { start, end, entry } of found) {
     if (claimed.subarray(start, end).includes(1)) continue;
     claimed.fill(1, start, end);
     unclaimed.fill(' ', start, end);
-    tokens.push({ start, end, ...entry.read(folded.slice(start, end)) });
+    tokens.push({ start, end, ...entry.read(key.slice(start, end)) });
   }
   for (const { index, 0: word } of unclaimed.join('').matchAll(/[\p{L}\p{N}]+/gu)) {
     tokens.push({ start: index, end: index + word.length, kind: 'word' });

@@ -1,8 +1,9 @@
 import { localClock } from '../diary/days';
 import { MESSAGE_WORDS, type Language } from '../messages/language';
-import { foldText, hasPhrase, tidyText } from '../messages/phrases';
+import { hasPhrase } from '../messages/phrases';
 import { clockMinutes, SLOT_TIMES, type When } from '../messages/when';
 import type { Meal } from '../records/meals';
+import { foldText } from '../text/cues';
 import { usualIdsIn } from './use-count';
 import { namesOf, type Usual } from './usual-names';
 
@@ -63,7 +64,7 @@ export interface Habits {
 /** What "the usual" or "my usual breakfast" means: one usual where habit settles it, else the candidates. */
 export function habitualUsuals({ slot, clock }: When, language: Language, habits: Habits): Usual[] {
   const isNamedForSlot = (name: string): boolean =>
-    slot !== null && hasPhrase(foldText(tidyText(name)), MESSAGE_WORDS[language].slots[slot]);
+    slot !== null && hasPhrase(foldText(name).key, MESSAGE_WORDS[language].slots[slot]);
   const named = habits.usuals.filter((usual) => namesOf(usual).some(isNamedForSlot));
   const hour = clock ?? (slot ? SLOT_TIMES[slot].clock : localClock(habits.sentAt, habits.timeZone));
   const candidates = named.length > 0 ? named : habits.usuals;

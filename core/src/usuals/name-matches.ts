@@ -2,7 +2,8 @@ import { distance } from 'fastest-levenshtein';
 
 import { MESSAGE_WORDS, type Language } from '../messages/language';
 import type { Message } from '../messages/message';
-import { findPhrases, foldText, tidyText, type Span } from '../messages/phrases';
+import { findPhrases } from '../messages/phrases';
+import { foldText, type Span } from '../text/cues';
 import { looseNameKey, withoutAccents } from '../text/names';
 import { namesOf, type Usual } from './usual-names';
 
@@ -45,13 +46,13 @@ function piecesOf(folded: string): Piece[] {
 }
 
 export function nameKeys(name: string): string[] {
-  return piecesOf(foldText(tidyText(name))).map((piece) => piece.key);
+  return piecesOf(foldText(name).key).map((piece) => piece.key);
 }
 
 /** "My work lunch" also answers to "work lunch". */
 function savedNames(usual: Usual, language: Language): SavedName[] {
   return namesOf(usual).flatMap((name) => {
-    const folded = foldText(tidyText(name));
+    const folded = foldText(name).key;
     const [owner] = findPhrases(folded, MESSAGE_WORDS[language].mine);
     const spellings = owner?.start === 0 ? [folded, folded.slice(owner.end)] : [folded];
     return spellings.map(nameKeys).map((keys) => ({ usual, name, keys, key: keys.join('') }));
@@ -94,7 +95,7 @@ function matchesFrom(pieces: Piece[], first: number, saved: SavedName, text: str
 }
 
 /** Where the message spells a usual's name or alias, exact and longer matches first. They may overlap. */
-export function findNames({ text, folded, language }: Message, usuals: readonly Usual[]): NameMatch[] {
+export function findNames({ text, key: folded, language }: Message, usuals: readonly Usual[]): NameMatch[] {
   if (usuals.length === 0) return [];
   // A slip in the first letter is rare, and often makes another food: toast, roast.
   const byInitial = new Map<string, SavedName[]>();

@@ -1,7 +1,8 @@
 import { MESSAGE_WORDS } from '../messages/language';
 import type { Message } from '../messages/message';
-import { covers, type Span } from '../messages/phrases';
+import { covers, overlaps } from '../messages/phrases';
 import type { Token } from '../messages/tokens';
+import type { Span } from '../text/cues';
 import { findNames, usualsNamedInPart, type NameMatch } from './name-matches';
 import { isMarker, surroundingsOf, takeWhile, tokensAround, type Surroundings } from './surroundings';
 import type { Usual } from './usual-names';
@@ -18,15 +19,10 @@ export interface Reference extends Surroundings {
   usuals: Usual[];
 }
 
-export function overlaps(a: Span, b: Span): boolean {
-  return a.start < b.end && b.start < a.end;
-}
-
 /** A usual called "breakfast" is not meant by "eggs for breakfast", nor "茶" by "下午茶". */
 function isSmallWord(match: NameMatch, { tokens }: Message): boolean {
   const holder = tokens.find((token) => covers(token, match));
-  if (!holder) return false;
-  if (holder.kind === 'word') return false;
+  if (!holder || holder.kind === 'word') return false;
   const isWholeToken = holder.start === match.start && holder.end === match.end;
   return !isWholeToken || tokens.some(({ kind }) => kind === 'word');
 }

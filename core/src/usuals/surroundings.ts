@@ -1,7 +1,7 @@
 import { MESSAGE_WORDS } from '../messages/language';
 import type { Message } from '../messages/message';
-import type { Span } from '../messages/phrases';
 import { countOf, type Token } from '../messages/tokens';
+import type { Span } from '../text/cues';
 
 /** What the words on both sides of a name say about it. The span takes in those that belong to it. */
 export interface Surroundings extends Span {

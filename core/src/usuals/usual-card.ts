@@ -2,6 +2,7 @@ import type { ChatRequest } from '../api/chat';
 import { mealFromItems } from '../cards/meal';
 import { nutrientOverLimit } from '../diary/nutrition';
 import { parseMessage } from '../messages/message';
+import { overlaps } from '../messages/phrases';
 import { timeHints, type Token } from '../messages/tokens';
 import { eatenAtFor, whenOf, type When } from '../messages/when';
 import { cardIdFor, entryIdFor } from '../records/ids';
@@ -9,7 +10,7 @@ import { MAX_ITEMS_PER_ENTRY } from '../records/limits';
 import type { Meal } from '../records/meals';
 import type { Draft } from '../records/rows';
 import { habitualUsuals } from './likely-usuals';
-import { findReferences, overlaps } from './references';
+import { findReferences } from './references';
 import { namedAfterUsual, usualItems } from './usual-entry';
 import type { Usual } from './usual-names';
 

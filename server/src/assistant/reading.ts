@@ -61,6 +61,7 @@ export type Edit =
   | { kind: 'replace'; items: number[]; parts: MealPart[] }
   /** Several items are adjusted together, as one whole. */
   | ({ kind: 'adjust'; items: number[] } & Pick<FoodMention, 'amount' | 'stated'>)
+  | { kind: 'scale'; items: number[]; times: number }
   | { kind: 'move'; when: When }
   /** Drops a pending card, or proposes deleting what was logged. */
   | { kind: 'cancel' };

@@ -21,6 +21,10 @@ interface Call {
   now: Date;
 }
 
+interface Deferred {
+  deferred: () => Promise<Reading | null>;
+}
+
 function costOf({ kind = 'chat' }: ChatRequest): Cost {
   return kind === 'chat' ? 'message' : 'photo';
 }
@@ -52,12 +56,12 @@ async function answerWith(
   return { ...replyFrom([...rows, ...stored], request.id), rows, allowance };
 }
 
-/** Answers under the account's lock, unless `read` hands the turn back to be read outside it. */
-function answer<Deferred extends object = never>(
+/** Answers under the account's lock, unless `read` defers the reading until the lock is released. */
+function answer(
   database: Database,
   call: Call,
-  read: (turn: Turn) => { reading: Reading | null } | { deferred: Deferred },
-): Promise<ChatResponse | { deferred: Deferred }> {
+  read: (turn: Turn) => { reading: Reading | null } | Deferred,
+): Promise<ChatResponse | Deferred> {
   const { userId, request, now } = call;
   return withAccount(database, userId, async (transaction) => {
     const stored = await storedRows(transaction, call);

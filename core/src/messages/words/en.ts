@@ -99,6 +99,6 @@ export const EN: MessageWords = {
     (english|instant|all day) breakfast, dinner (roll|plate|salad)s?, (tv|frozen|roast) dinner, lunch (meat|box),
     (school|packed) lunch, snack (bar|pack|size|mix|cake|bag|cracker)s?, morning (glory|bun|roll), sunday roast,
     half (and|&|n) half, quarter pounder, good (morning|afternoon|evening|night), (all|every) (morning|afternoon|night),
-    (left ?overs?|left) (…)?from (yesterday|last night|*day)('s dinner)?,
+    (left ?overs?|left) (~)?from (yesterday|last night|*day)('s dinner)?,
     (yesterday|last night|*day)'s left ?overs?, (than|since) (usual|yesterday|breakfast|lunch|this morning)`,
 };

@@ -79,6 +79,6 @@ export const ES: MessageWords = {
   daysAgo: 'hace % días?',
   hoursAgo: 'hace % horas?',
   minutesAgo: 'hace # (minutos|min)',
-  lookalikes: `(sobras|restos|sobró|quedó|quedaba) (…)?(de ayer|de anoche|del (lunes|martes|miércoles|jueves|viernes|sábado|domingo)),
+  lookalikes: `(sobras|restos|sobró|quedó|quedaba) (~)?(de ayer|de anoche|del (lunes|martes|miércoles|jueves|viernes|sábado|domingo)),
     (tres|3) (leches|delicias), (cuatro|4) quesos, media(s)? ?(luna|noche)s?, cereales de desayuno`,
 };

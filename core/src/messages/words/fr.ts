@@ -79,6 +79,6 @@ export const FR: MessageWords = {
   daysAgo: 'il y a % jours?',
   hoursAgo: 'il y a % ?(heures?|h)',
   minutesAgo: 'il y a # (minutes|min)',
-  lookalikes: `restes? (…)?(d'hier( soir| midi)?|de (*di|dimanche)), quatre quarts, (quatre|4|trois|3) fromages,
+  lookalikes: `restes? (~)?(d'hier( soir| midi)?|de (*di|dimanche)), quatre quarts, (quatre|4|trois|3) fromages,
     demi (écrémé|sel)e?`,
 };
