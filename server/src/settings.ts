@@ -15,11 +15,11 @@ const SHARED_SERVER_REQUESTS_PER_MINUTE = 6000;
 const required = z.string('is required');
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 const origin = httpUrl.transform((url) => new URL(url).origin);
-const wholeNumber = z.coerce.number('must be a number').int().nonnegative();
+const wholeNumber = z.coerce.number('must be a whole number').int().nonnegative();
 
 const serverSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: wholeNumber.max(65535).default(DEFAULT_PORT),
+  PORT: wholeNumber.max(65535, 'must be at most 65535').default(DEFAULT_PORT),
   DATA_DIR: z.string().default(envPaths('food-training-tracker', { suffix: '' }).data),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
   WEB_DIR: z.string().default(packagePath('dist/web')),
@@ -33,7 +33,7 @@ const modelSchema = z.object({
   MODEL_BASE_URL: httpUrl,
   MODEL_NAME: required,
   MODEL_API_KEY: z.string().optional(),
-  MODEL_DEADLINE_MS: wholeNumber.positive().default(45_000),
+  MODEL_DEADLINE_MS: wholeNumber.positive('must be above 0').default(45_000),
 });
 
 const appleSchema = z.object({

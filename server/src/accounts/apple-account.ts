@@ -7,8 +7,6 @@ import type { Database } from '../database/database';
 import { accounts, records, type AppleGrant } from '../database/schema';
 import { mergeRows } from '../sync/push';
 
-const ROWS_PER_MERGE = 1000;
-
 interface AppleIdentity {
   appleSub: string;
   appleGrant: AppleGrant;
@@ -33,9 +31,7 @@ async function moveHistory(transaction: Database, fromId: string, toId: string):
   const rows = stored.map(
     ({ json }) => JSON.parse(json, (_, value) => newIds.get(value) ?? value) as SyncRow,
   );
-  for (let start = 0; start < rows.length; start += ROWS_PER_MERGE) {
-    await mergeRows(transaction, toId, rows.slice(start, start + ROWS_PER_MERGE), Date.now());
-  }
+  await mergeRows(transaction, toId, rows, Date.now());
 }
 
 async function lockLocalAccount(transaction: Database, userId: string): Promise<string | undefined> {

@@ -31,6 +31,10 @@ export function serveWebApp(webDir: string, apiPaths: ReadonlySet<string>): Midd
     const { path } = context.req;
     if (apiPaths.has(path)) return next();
     if (path === '/index.html' || !extname(path)) return servePage(context, webDir);
-    return serveFile(context, notFound);
+    const file = await serveFile(context, notFound);
+    const modified = file?.headers.get('Last-Modified');
+    if (!file || !modified || modified !== context.req.header('If-Modified-Since')) return file;
+    await file.body?.cancel();
+    return context.body(null, 304);
   };
 }

@@ -7,9 +7,6 @@ import type { Database } from '../database/database';
 import { accounts, records } from '../database/schema';
 import { signInAgain } from '../http/problem';
 
-// Keeps a statement under the drivers' limit on parameters.
-const ROWS_PER_INSERT = 1000;
-
 /** Which live rows of a table to read. `{}` is all of them. */
 export interface RowFilter {
   /** The first and last `rowDay`, both included. */
@@ -62,6 +59,13 @@ export async function readRows<Filters extends RowFilters>(
   return Object.fromEntries(byTable) as RowsByTable<keyof Filters & Table>;
 }
 
+/** One array for each column keeps a statement the same size for any number of rows. */
+function keyArrays(refs: readonly RowRef[]): SQL {
+  const tables = sql.param(refs.map(({ table }) => table));
+  const ids = sql.param(refs.map(({ id }) => records.id.mapToDriverValue(id)));
+  return sql`${tables}::text[], ${ids}::text[]`;
+}
+
 /** Looks rows up by table and id, tombstones included. The result is keyed by `rowKey`. */
 export async function findRows(
   database: Database,
@@ -69,7 +73,6 @@ export async function findRows(
   refs: readonly RowRef[],
 ): Promise<Map<string, SyncRow>> {
   if (refs.length === 0) return new Map();
-  const keys = refs.map(({ table, id }) => sql`(${table}, ${sql.param(id, records.id)})`);
   // The limit makes each key its own index lookup, even in a table that has no statistics yet.
   const stored = database
     .select({ json: records.json })
@@ -78,7 +81,7 @@ export async function findRows(
     .limit(1);
   const found = await database
     .select({ json: sql<string>`stored.json` })
-    .from(sql`(values ${sql.join(keys, sql`, `)}) as wanted (name, id), lateral ${stored} as stored`);
+    .from(sql`unnest(${keyArrays(refs)}) as wanted (name, id), lateral ${stored} as stored`);
   const rows = found.map(({ json }) => JSON.parse(json) as SyncRow);
   return new Map(rows.map((row) => [rowKey(row), row]));
 }
@@ -105,36 +108,21 @@ export function withAccount<Result>(
 
 /** Stores stamped rows, each at most once, under the account's next numbers. Call inside `withAccount`. */
 export async function storeRows(transaction: Database, userId: string, rows: SyncRow[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const batch = rows.slice(start, start + ROWS_PER_INSERT);
-    const [account] = await transaction
-      .update(accounts)
-      .set({ seq: sql`${accounts.seq} + ${batch.length}` })
-      .where(eq(accounts.id, userId))
-      .returning({ seq: accounts.seq });
-    const firstSeq = account!.seq - batch.length + 1;
-    const values = batch.map((row, position) => ({
-      userId,
-      table: row.table,
-      id: row.id,
-      seq: firstSeq + position,
-      day: row.deleted ? null : rowDay(row),
-      deleted: row.deleted,
-      json: JSON.stringify(row),
-    }));
-    await transaction
-      .insert(records)
-      .values(values)
-      .onConflictDoUpdate({
-        target: [records.userId, records.table, records.id],
-        set: {
-          seq: sql`excluded.seq`,
-          day: sql`excluded.day`,
-          deleted: sql`excluded.deleted`,
-          json: sql`excluded.json`,
-        },
-      });
-  }
+  if (rows.length === 0) return;
+  const days = sql.param(rows.map((row) => (row.deleted ? null : rowDay(row))));
+  const deleted = sql.param(rows.map((row) => row.deleted));
+  const json = sql.param(rows.map((row) => JSON.stringify(row)));
+  await transaction.execute(sql`
+    with counter as (
+      update accounts set seq = seq + ${rows.length} where id = ${userId}
+      returning id as user_id, seq - ${rows.length} as previous
+    )
+    insert into records (user_id, table_name, id, seq, day, deleted, json)
+    select user_id, table_name, id, previous + place, day, deleted, json
+    from counter, unnest(${keyArrays(rows)}, ${days}::text[], ${deleted}::boolean[], ${json}::text[])
+      with ordinality as changed (table_name, id, day, deleted, json, place)
+    on conflict (user_id, table_name, id) do update
+    set seq = excluded.seq, day = excluded.day, deleted = excluded.deleted, json = excluded.json`);
 }
 
 /** Stamps and stores the server's own changes, and returns the rows written. Call inside `withAccount`. */
