@@ -53,6 +53,7 @@ async function bundleServer(outdir: string): Promise<void> {
     platform: 'node',
     target: 'node20',
     format: 'esm',
+    // These load files of their own, or are not written for strict mode, so the package depends on them.
     external: Object.keys(manifest.dependencies),
     // The bundled CommonJS libraries call `require` for Node's own modules.
     banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
