@@ -31,5 +31,14 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   const noteLoss = (error: Error): void => log.warn({ error }, 'Lost a database connection');
   pool.on('error', noteLoss);
   pool.on('connect', (client) => client.on('error', noteLoss));
-  return { database: drizzle(pool), close: () => pool.end() };
+
+  const database = drizzle(pool);
+  // Drizzle's own version never gives a connection back if `begin` fails, which in time empties the pool.
+  database.transaction = async (work, options) => {
+    const client = await pool.connect();
+    return drizzle(client)
+      .transaction(work, options)
+      .finally(() => client.release());
+  };
+  return { database, close: () => pool.end() };
 }
