@@ -102,3 +102,8 @@ export function eatenAtFor({ day, slot, clock }: When, { sentAt, timeZone }: Sen
   const eatenDay = day ?? (isLastEvening ? shiftDay(today, -1) : today);
   return `${eatenDay} ${time}` >= `${today} ${now}` ? sentAt : instantAt(eatenDay, time, timeZone);
 }
+
+/** Equal for hints that name a day in the same way; 0 is today. */
+export function namesDay({ daysAgo, weekday, date }: TimeHint): string | number | undefined {
+  return date ?? daysAgo ?? (weekday === undefined ? undefined : `weekday ${weekday}`);
+}

@@ -7,6 +7,7 @@ const AT = '(at|around|about|at about|at around)';
 export const EN: MessageWords = {
   modifiersGo: 'before',
   countsGo: 'before',
+  timesGoFirst: false,
   habit: `usuals?, usal, ususal, my (regular|normal|standard|typical|everyday|daily|saved), go-to(?! (the|a|bed|work)_),
     (same )?(as|like) (always|ever|usual|normal|per usual|every day), same old, the regular$,
     what i (always|usually|normally) (have|get|eat|drink)`,

@@ -5,6 +5,7 @@ const FOR = '((para|de|en) (el |la )?)?';
 export const ES: MessageWords = {
   modifiersGo: 'after',
   countsGo: 'before',
+  timesGoFirst: false,
   habit: `habitual(es)?, usual, (lo |el |la )?(mismo )?de (siempre|costumbre|todos los días|cada día),
     como (siempre|de costumbre|todos los días), lo típico, lo mío`,
   mine: 'mis?',

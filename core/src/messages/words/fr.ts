@@ -5,6 +5,7 @@ const FOR = '((au|pour le|en guise de|pour) )?';
 export const FR: MessageWords = {
   modifiersGo: 'after',
   countsGo: 'before',
+  timesGoFirst: false,
   habit: `habituel(le)?s?, (comme|pareil que|même chose que) (d'hab(itude)?|toujours|tous les (jours|matins)),
     d'hab(itude)?, de (tous les jours|toujours), mon classique`,
   mine: 'mon, ma, mes',

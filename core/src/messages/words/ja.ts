@@ -5,6 +5,7 @@ const MEAL = '(ごはん|ご飯|御飯|飯|メシ)';
 export const JA: MessageWords = {
   modifiersGo: 'before',
   countsGo: 'after',
+  timesGoFirst: true,
   habit:
     'いつもの(やつ|もの|メニュー)?, (いつも|普段)(と同じ|通り|どおり)(やつ|もの)?, 例の, 定番の, お決まりの, 毎[朝日]の, 普段の',
   mine: '(私|わたし|僕|俺|自分)の, マイ(?!タケ)',

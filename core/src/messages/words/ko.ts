@@ -6,6 +6,7 @@ const BEFORE_COUNTER = `(?= (${COUNTER}|시|조각))`;
 export const KO: MessageWords = {
   modifiersGo: 'before',
   countsGo: 'after',
+  timesGoFirst: true,
   habit: `(늘|항상|맨날|매일|평소에?|자주|매번) (먹|마시)(던|는)( (거|것|걸로|걸|대로))?, _(먹|마시)던 (거|것|걸로|대로),
     평소(대로|처럼|랑 (똑)?같이|와 (똑)?같이|의)?, 늘 그렇듯`,
   mine: '_(내|제|나의|저의)_',

@@ -7,6 +7,8 @@ export interface MessageWords {
   modifiersGo: 'before' | 'after';
   /** Which side its count usually goes. */
   countsGo: 'before' | 'after';
+  /** A time always comes before what it is the time of. */
+  timesGoFirst: boolean;
   /** "usual", "as always". */
   habit: Phrases;
   mine: Phrases;

@@ -8,6 +8,7 @@ const weekday = (names: string): string => `(星期|礼拜|周)[${names}]`;
 export const ZH: MessageWords = {
   modifiersGo: 'before',
   countsGo: 'before',
+  timesGoFirst: true,
   habit: `老样子, 老规矩, 老三样, 照旧, 照常, 照例, [跟和同像]?(平常|平时|往常|每天)一样的?, (平常|平时|每天|经常|常常|常|固定)[吃喝点]的,
     (平常|平时|往常)(的|那[份个杯碗]), 惯例的?, 固定的, 常用的?`,
   mine: '我的, 我那[份个杯碗]',

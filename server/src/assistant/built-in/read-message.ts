@@ -1,19 +1,104 @@
-import { readFoods } from '../../foods/read-foods';
-import { UNSAID } from '@tracker/core/messages/when';
+import { messageIn, parseMessage, type Message } from '@tracker/core/messages/message';
+import { foldText } from '@tracker/core/text/cues';
+import { readPlainReference, type PlainReference } from '@tracker/core/usuals/usual-card';
+
 import type { Turn } from '../account-view';
+import { lastReply } from '../history';
 import { readMemory } from '../memory/read-memory';
 import { readQuestion } from '../questions/read-question';
-import { EMPTY_READING, type Reading } from '../reading';
+import { EMPTY_READING, type MealPart, type MealReading, type Reading, type Remark } from '../reading';
 import { readConcern } from '../safety/read-concern';
+import { readAnswer } from './answers';
+import { readCorrection } from './corrections';
+import { eatenPart, withoutOtherTalk, type Eaten } from './eaten';
+import { readOccasions } from './occasions';
+import { hasFood, isBare } from './parts';
+import { readSaving } from './saving';
+import { blanked, isPlaced, tokensOf } from './texts';
+import { TALK_WORDS } from './words/all';
 
-export function readMessage(turn: Turn): Reading {
-  const { text, locale } = turn.request;
-  const { rest, ...memory } = readMemory(turn);
-  const question = readQuestion(turn);
-  const parts = readFoods(rest, locale, turn.account.foods).map((mention) => ({
-    kind: 'food' as const,
-    mention,
+// Up to this many unknown words with no verb may be the name of a dish; more are chatter.
+const LONGEST_BARE_NAME = 2;
+
+function plainReading({ when, servings }: PlainReference, { request }: Turn): Reading {
+  const parts = servings.map(({ usual, times }): MealPart => ({
+    kind: 'usual',
+    usualIds: [usual.id],
+    said: request.text,
+    times,
+    amount: null,
+    stated: null,
   }));
-  const meals = parts.length > 0 && !question ? [{ when: UNSAID, parts }] : [];
-  return { ...EMPTY_READING, concern: readConcern(text, locale), memory, question, meals };
+  return { ...EMPTY_READING, meals: [{ when, parts }] };
+}
+
+function courtesyIn({ key, language }: Message): Remark | null {
+  const words = TALK_WORDS[language].reply;
+  return (['thanks', 'farewell', 'greeting'] as const).find((remark) => words[remark].test(key)) ?? null;
+}
+
+/** Words that name no known food are a meal only when the message is plainly about eating them. */
+function isUnknownMeal({ parts, when }: MealReading, eaten: Eaten, isAboutElse: boolean): boolean {
+  const named = parts.flatMap((part) =>
+    part.kind === 'food' && !isBare(part.mention) && part.mention.role !== 'without' ? [part.mention] : [],
+  );
+  if (named.length === 0) return false;
+  if (eaten.isStated) return true;
+  const isShort = tokensOf(eaten.message, 'word').length <= LONGEST_BARE_NAME;
+  return (
+    !isAboutElse && !eaten.hasDropped && (isShort || when.slot !== null || named.some(({ amount }) => amount))
+  );
+}
+
+function withoutUnknownWords(meal: MealReading): MealReading {
+  const isKept = (part: MealPart): boolean =>
+    part.kind !== 'food' || isPlaced(part.mention) || part.mention.stated !== null;
+  return { ...meal, parts: meal.parts.filter(isKept) };
+}
+
+function readMeals(message: Message, reading: Reading, turn: Turn): Pick<Reading, 'meals' | 'remark'> {
+  const { concern, question, memory } = reading;
+  const eaten = eatenPart(message, reading, turn);
+  const isOkay =
+    TALK_WORDS[message.language].reply.yes.test(message.key) &&
+    tokensOf(message, 'word').length <= LONGEST_BARE_NAME;
+  const courtesy = courtesyIn(message) ?? (isOkay ? 'okay' : null);
+  const isAboutElse =
+    Boolean(concern ?? question ?? courtesy) || memory.learn.length + memory.forget.length > 0;
+  const occasions = readOccasions(eaten.message, turn);
+  const meals = occasions
+    .filter((meal) => hasFood(meal) || isUnknownMeal(meal, eaten, isAboutElse))
+    .map((meal) => (concern && hasFood(meal) ? withoutUnknownWords(meal) : meal));
+  const mentionsFood =
+    eaten.hasDropped ||
+    occasions.some(({ parts }) => parts.some((part) => part.kind === 'food' && isPlaced(part.mention)));
+  return { meals, remark: meals.length > 0 ? null : (courtesy ?? (mentionsFood ? 'noMeal' : null)) };
+}
+
+function withText(turn: Turn, text: string): Turn {
+  return { ...turn, request: { ...turn.request, text } };
+}
+
+/** The built-in reader: one engine for every language, which needs no model. It reads no photos. */
+export function readMessage(turn: Turn): Reading {
+  const { request, account } = turn;
+  if ((request.kind ?? 'chat') !== 'chat') return EMPTY_READING;
+  // The device has made this very card already, unless the assistant was waiting for an answer.
+  const plain = readPlainReference(request, account.usuals, account.entries);
+  if (plain && !lastReply(turn)?.choices.length) return plainReading(plain, turn);
+
+  const whole = parseMessage(request.text, request.locale);
+  const concern = readConcern(request.text, request.locale);
+  const saving = readSaving(whole);
+  const answer = concern || saving ? null : readAnswer(whole, turn, readMessage);
+  if (answer) return answer;
+  if (plain) return plainReading(plain, turn);
+
+  const unsaved = saving ? withText(turn, blanked(whole.text, [saving.span])) : turn;
+  const { rest, ...memory } = readMemory(unsaved);
+  const question = readQuestion(unsaved);
+  const message = rest === request.text ? whole : messageIn(whole.language, foldText(rest));
+  const reading = { ...EMPTY_READING, concern, memory, question, saveUsual: saving?.wish ?? null };
+  const correction = concern ? null : readCorrection(withoutOtherTalk(message), turn);
+  return { ...reading, ...(correction ?? readMeals(message, reading, turn)) };
 }

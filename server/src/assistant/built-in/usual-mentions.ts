@@ -1,0 +1,117 @@
+import { MESSAGE_WORDS } from '@tracker/core/messages/language';
+import type { Message } from '@tracker/core/messages/message';
+import { overlaps } from '@tracker/core/messages/phrases';
+import type { Token } from '@tracker/core/messages/tokens';
+import type { Span } from '@tracker/core/text/cues';
+import { spacedKey } from '@tracker/core/usuals/name-matches';
+import { findReferences, type Reference } from '@tracker/core/usuals/references';
+import { tokensAround } from '@tracker/core/usuals/surroundings';
+
+import type { Turn } from '../account-view';
+import { blanked, foodsIn, isPlaced, namesFood } from './texts';
+
+// How far around a name to look for the longer name of another food.
+const CONTEXT_CHARACTERS = 24;
+// A name this long is not in a message by chance.
+const DISTINCT_LENGTH = { spaced: 8, unspaced: 3 };
+const UNSPACED = /[぀-힣]/;
+
+function wordsAt({ start, end }: Span, { text }: Message): string {
+  return text.slice(start, end);
+}
+
+function isDistinct(name: string): boolean {
+  return UNSPACED.test(name)
+    ? name.length >= DISTINCT_LENGTH.unspaced
+    : name.length >= DISTINCT_LENGTH.spaced && name.includes(' ');
+}
+
+/** "Chicken" in "my chicken salad", "茶" in "茶叶蛋". */
+function isInsideAnotherFood({ named }: Reference, message: Message, turn: Turn): boolean {
+  const around = message.text.slice(
+    Math.max(0, named.start - CONTEXT_CHARACTERS),
+    named.end + CONTEXT_CHARACTERS,
+  );
+  const name = spacedKey(wordsAt(named, message));
+  return foodsIn(around, message.language, turn)
+    .filter(isPlaced)
+    .some(({ said }) => spacedKey(said) !== name && spacedKey(said).includes(name));
+}
+
+/** A near miss that spells another food is that food: a beef wrap is not a mistyped beet wrap. */
+function spellsAnotherFood({ named, savedName }: Reference, message: Message, turn: Turn): boolean {
+  const foods = (text: string): string[] =>
+    foodsIn(text, message.language, turn)
+      .filter(isPlaced)
+      .map(({ food }) => JSON.stringify(food));
+  const saved = foods(savedName ?? '');
+  const typed = wordsAt(named, message);
+  const newFoods = foods(typed).filter((food) => !saved.includes(food));
+  if (newFoods.length === 0) return false;
+  // Half of a misspelt name may read as a food of its own, which the right spelling holds too.
+  return foodsIn(typed, message.language, turn).some(
+    (mention) =>
+      newFoods.includes(JSON.stringify(mention.food)) &&
+      !spacedKey(savedName ?? '').includes(spacedKey(mention.said)),
+  );
+}
+
+function standsAlone(reference: Reference, message: Message, turn: Turn): boolean {
+  const { named, marker, wordBefore, wordAfter } = reference;
+  if (!wordBefore && !wordAfter) return true;
+  const isSure = marker === 'habit' || (marker === 'mine' && isDistinct(wordsAt(named, message)));
+  if (isInsideAnotherFood(reference, message, turn) && !(isSure && !wordAfter)) return false;
+  if (marker || isDistinct(wordsAt(named, message))) return true;
+  const isGlued = (word: Token | null): boolean => word !== null && overlaps(word, named);
+  const [modifier, other] =
+    MESSAGE_WORDS[message.language].modifiersGo === 'before'
+      ? [wordBefore, wordAfter]
+      : [wordAfter, wordBefore];
+  if (modifier || isGlued(other)) return false;
+  // "A shake from the diner" is the diner's.
+  const [, [next]] = tokensAround(message.tokens, named);
+  return next?.kind !== 'link' && !(other && namesFood(wordsAt(other, message), message.language, turn));
+}
+
+/** In "my usual breakfast: eggs and toast", the message goes on to say what the usual is. */
+function isSpelledOut(reference: Reference, message: Message, turn: Turn): boolean {
+  const others = foodsIn(blanked(message.text, [reference]), message.language, turn);
+  const isDescribed = others.some(
+    (mention) => mention.role === 'main' && (isPlaced(mention) || mention.stated),
+  );
+  if (reference.by === 'part')
+    return isDescribed || reference.isMeasured || others.some(({ amount }) => amount);
+  const isSmall = ({ kind }: Token): boolean =>
+    ['time', 'stop', 'filler', 'grammar', 'number', 'counter'].includes(kind);
+  const isJoined = tokensAround(message.tokens, reference).some(
+    (side) => side.find((token) => !isSmall(token))?.kind === 'joiner',
+  );
+  return isDescribed && (!isJoined || turn.account.usuals.length === 0);
+}
+
+function isMeant(reference: Reference, message: Message, turn: Turn): boolean {
+  const { by, marker, isMeasured, usuals, savedName } = reference;
+  if (by === 'habit' || usuals.length === 0) return !isSpelledOut(reference, message, turn);
+  if (by === 'part') return true;
+  // "200 g of rice" is the food, even when a usual is called rice.
+  if (
+    isMeasured &&
+    !marker &&
+    namesFood(savedName ?? '', message.language, turn) &&
+    !isDistinct(savedName ?? '')
+  )
+    return false;
+  if (by === 'typo') {
+    const isLikely =
+      marker !== null ||
+      isDistinct(savedName ?? '') ||
+      !message.tokens.some((token) => token.kind === 'word' && !overlaps(token, reference));
+    if (!isLikely || spellsAnotherFood(reference, message, turn)) return false;
+  }
+  return standsAlone(reference, message, turn);
+}
+
+/** The references to usuals that are meant as such, judged against the foods that the same words could be. */
+export function usualMentions(message: Message, turn: Turn): Reference[] {
+  return findReferences(message, turn.account.usuals, (reference) => isMeant(reference, message, turn));
+}

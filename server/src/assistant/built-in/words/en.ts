@@ -1,0 +1,193 @@
+import { cues } from '@tracker/core/text/cues';
+
+import type { TalkWords } from './talk-words';
+
+const KIN =
+  'wife|husband|partner|girlfriend|boyfriend|gf|bf|fiance*|son|daughter|kid*|child|children|baby|toddler|mum|mom|mother|dad|father|parents|brother*|sister*|grand*|aunt|uncle|cousin|niece|nephew';
+const OTHERS =
+  'friend*|mate*|buddy|room mate*|flat mate*|house mate*|co worker*|colleague*|boss|neighbo*|guy*|girl*|boy*|man|woman|lady|guests|client*|coach|trainer|team|family|dog*|cat*|puppy|seagull*';
+const PERSON = `((my|our|the|a|his|her) [little|big|older|younger|best] (${KIN}|${OTHERS})|mum|mom|dad|hubby|grandma|grandpa|he|she|they|(everyone|everybody|someone|somebody) [else]|the others)`;
+const TOOK =
+  '(ate|eats|eating|eaten|had|having|drank|drinks|drinking|ordered|got|stole|finished|took|nicked|swiped|devoured|demolished|scoffed|wolfed|polished|gobbled|inhaled|snatched|grabbed|went for|loves|likes|wants|tried)';
+const EAT = '(eat|have|get|grab|order|make|cook|bake|try|drink|do|go for|pick up|buy)';
+const EATEN =
+  '(eat|ate|eaten|eating|have|had|having|drink|drank|drunk|drinking|touch*|get|got|order*|take|took|try|finish*|manage*|fancy|bother* with|feel like|end up|want)';
+
+export const en: TalkWords = {
+  eating: {
+    opening: cues(
+      'but|because|although|though|while|whereas|whilst|except|apart from|other than',
+      "after (skipping|missing)|before (i|going)|(that|which) i (didn't|never)",
+      'so (i|we|just|had|ate|got|went|grabbed|made|ordered|it|a|an|just|here|there)',
+      '(only|just) (a|an|some|one|two|#)',
+      `(and|then) [then] (i|i'm|i'll|i've|we|there|just|had|ate|drank|got|grabbed|didn't|skipped|will|now|tomorrow|later|gave|${PERSON} ${TOOK})`,
+      "how (much|many)|what (should|can|do|does|is)|what's|i (had|ate|got|just|only|stuck|went with)",
+    ),
+    closing: cues(),
+    verbComesLast: false,
+    ate: cues(
+      "ate|eaten|had|having|drank|drunk|(i'm|am|been|just|currently|now) (eating|drinking)|finished",
+      'grabbed|downed|nibbl*|snack(ed|ing)|munch*|sipp*|log|add|track',
+      'scoffed|devoured|demolished|wolfed|polished off|inhaled|enjoyed|treated myself|caved|gave in',
+      '(i|we) (got|ordered|went with|went for|stuck)|(breakfast|lunch|dinner|supper) was',
+    ),
+    harmless: cues(
+      "(couldn't|can't|could not|cannot) (resist|help|stop|say no)",
+      "(didn't|did not|haven't|have not) ~ (anything|much|a thing) (but|except|besides|other than)",
+      'nothing but',
+      "(shouldn't|should not) have|(didn't|couldn't|did not|could not) [quite|even] finish",
+      "never had (such|a better|better)|(best|worst) ~ (i've|i have) ever had",
+      '(want|need|like|have|forgot|going) to (log|add|track|record|say|mention)',
+      'almost (all|half|a whole|the whole|an entire|a full|#)',
+      'nearly (all|half|a whole|the whole|a full|#)',
+      '(skipped|skipping|left off|left out) the (cheese|sauce|dressing|mayo|bun|butter|cream|sugar)',
+      "will do|i'd say|i would say|meal prep*",
+    ),
+    request: cues(
+      '(can|could|would|will) (you|u) [please] (log|add|track|record|put|note)|maybe|probably',
+      'i (think|guess)|about #|ish|guess (what|who)',
+    ),
+    skipped: cues(
+      `(didn't|did not|haven't|have not|hadn't|never|not|won't|will not|couldn't|wasn't|don't|do not|can't) [even|actually|really|yet|to|be|get to|get round to] ${EATEN}`,
+      'skip|skipp*|missed|passed on|turned down|said no to|resisted|refused|declined|avoid*|stayed away',
+      'went without|fasting|forgot (to (eat|drink|have|take|bring|pack)|my)',
+      '(almost|nearly) (caved|had|ate|got|ordered|bought|grabbed|gave)',
+      '(threw|thrown|tossed|chucked|binned) ~ (away|out|bin|trash)|threw|binned',
+      '(dropped|spilled|spilt|burnt|burned) (my|the)',
+      "left ~ (at home|in the fridge|in the car|untouched)|(ran|run|we're|i'm|were|was|all|sold) out of",
+      '^no ~ (today|tonight|for me|yet|this morning)$|went (off|bad|mouldy|moldy)',
+      "(don't|do not) (log|count|add|track)",
+    ),
+    planned: cues(
+      `(going|goin|planning|plan|about|want|wanted|hoping|hope|need|intend|tempted|supposed|meant|love|like|used|ought|have|dying|off|out) to ${EAT}`,
+      `(gonna|wanna|gotta) ${EAT}`,
+      `(i'll|we will|i will|will|might|may|should|could|would|i'd|let's|shall) [probably|just|really|be|definitely|maybe] (${EAT}|having|eating|making|murder|kill|love|like|use|demolish)`,
+      '(thinking|think|dreaming|dream|dreamt|dreamed|fantasi*) (of|about)|planning|considering|crav*',
+      'fancy (a|an|some)|(want|need) (a|an|some|my)|(i|really) (want|need|miss)|feel like|in the mood',
+      'wish|if i|what if|tempted|tempting|hungry for',
+      'tomorrow*|tmrw|tmr|next (week*|month|time|*day)|for later|later (on|today|tonight)|later$',
+      "in an hour|can't wait|looking forward|remind me|on (its|the) way$|in the oven$",
+      '(packing|prepping|defrosting|marinating|saving)|(having|making|cooking) ~ (later|after)|used to',
+    ),
+    others: cues(
+      `${PERSON} [has|have|is|are|was|were|just|all|both|only|already|also] [just] ${TOOK}`,
+      `(he's|she's|they're) ${TOOK}|(eaten|stolen|taken) by`,
+      `(gave|fed|give|giving|feeding) (~ to ${PERSON}|${PERSON}|him|her|them|~ away)`,
+      `(made|cooked|packed|bought|got|baked|ordered|making|cooking) (~ for (${PERSON}|him|her|them)|(my|the) (${KIN}))`,
+    ),
+    shared: cues(
+      `(and|&) (i|me) [both] ${TOOK}|(i|me) and|(${TOOK}|gave|made|bought|brought) (me|us)`,
+      'for (me|us|myself)|and (me|myself)|we|so did i|with me|shared|split|(it|they) (had|got)|^they had',
+    ),
+    aside: cues(
+      'price*|(is|are|so|too|got|getting|more) (expensive|pricey|overrated|underrated)|recipe for',
+      'groceries|grocery (list|shopping)|shopping list|(need|have) to buy|stocked up|for the week',
+      '(is|are) [really|so|very|not] (good for|bad for|high in|low in|healthy|unhealthy|fattening)',
+      '(watching|watched|saw|read|reading) ~ (about|video|show|advert|ad|documentary)|smells (of|like)',
+      '(looks|looked) like|piece of cake$',
+      '(i|we) (have|have got|got) ~ (in the fridge|at home|in the freezer)|(planted|growing|selling)',
+    ),
+    contrast: cues(
+      '^(but|so|just|only|instead|except|apart|other than|me|mine|while|whereas|though|and (i|there|me))',
+      'for me|instead|ended up|settled for',
+    ),
+    retracted: cues(
+      "(i|but) (didn't|did not|resisted|held back|held off|stopped myself|said no|passed|changed my mind) [in the end|though]$",
+      "(didn't|did not|never|haven't) [even|actually] (eat|eaten|drink|drank|touch*|have|had|ate) (it|any|them|one|any of it) [yet|though|in the end]$",
+      '(none|not) for me|(threw|gave|binned) (it|them) [away|out]$|just kidding|jk$',
+      "^[it's|that's] for (tomorrow|later)$",
+    ),
+    gaveIn: cues(
+      '(had|ate|got|grabbed|ordered|took|made|bought|tried|stole) (one|some|it|them|the same|one too|two|half|a (slice|piece|bite|few|bit|bowl)) [too|as well|anyway|myself|of it]$',
+      '(caved|gave in|so did i|me too|so i did|went for it)$',
+    ),
+  },
+  correction: {
+    cancel: cues(
+      'never mind|nvm|forget (it|that|this|about it)',
+      '(cancel|undo|discard|scrap|disregard) [it|that|this|the last one|the card]',
+      '(scratch|delete|remove|ignore|drop|bin|erase|skip) (it|that|this|them|all|everything|the (lot|whole thing|last|entry|meal)) [all|one|entry|meal]',
+      "(don't|do not|no need to) (log|add|count|save|track|record|bother) [it|that|this|any of that]",
+      'take (it|that) (off|out|back)',
+      "(didn't|did not|never) [actually] (eat|have|drink|ate|had) (it|that|any of it) [after all|in the end]",
+      '^(delete|remove)$|get rid of (it|that)',
+    ),
+    fix: cues(
+      '^[oh|ah|um|hmm|and|no|ok] (actually|sorry|oops|whoops|wait|correction|typo|well|my (mistake|bad)|hang on|hold on|nope|wrong|on second thought*|come to think of it|to be honest|tbh)',
+      '^no$|actually$|sorry$',
+      '(make|call) (it|that|them|those)|i (meant|mean) [to say]|meant|should (be|have been|say)',
+      '(change|update|correct|set|fix|edit|move|put|log|bump|adjust) (it|that|this|them) [up|down] [to|on|as|under|for|at]',
+      'more like|closer to|turns out|in fact',
+      '[the] (label|packet|pack|package|packaging|menu|wrapper|box|app|website|scale|bottle|can|tub) (says|said|shows|lists|reads)',
+      'according to the (label|menu|packet)|(weighed|checked|measured|counted) [it|them|again|the label]',
+      '[i] only (had|ate|drank|managed|finished|got through)|[i] (had|ate|drank) only',
+      '^(change|update|correct|set|move|make)|^(just|only)|^no (it|that|i|they|just|only)',
+    ),
+    itWas: cues(
+      '^[and|but|no|oh|actually|sorry] (it|that|they|those|this|these) (was|were|is|are) [actually|really|only|just]',
+      "^[and|actually] (it's|that's)",
+    ),
+    is: cues('(was|were|is|are|had|has|came to|comes to) [actually|really|only|just|about]'),
+    swap: cues(
+      'instead [of]|rather than|in place of|swap*|switch*|replac*|substitut*|sub|^not',
+      "(wasn't|weren't|was not|were not|isn't)|not (a|an|the|my|#|one|two|three|today|yesterday)",
+    ),
+    remove: cues(
+      '^[and|oh|but|actually|also|sorry] [there was|there were|it had|i had|with] (no|without|minus|hold|skip|skipped|lose|less)',
+      "[i] (didn't|did not|never) [actually|even] (eat|have|drink|touch|get|ate|had|finish)",
+      "[i] left [out|off]|(there wasn't|there weren't) [any]|forget [about]|drop|ditch",
+    ),
+    erase: cues(
+      'remove|delete|scratch|scrap|cancel|strike|erase|get rid of|take (off|out|away)|leave (off|out)',
+      "^[and] take|(off|out)$|(don't|do not) (count|log|include)",
+    ),
+    also: cues(
+      '^[oh|ah|ok|oops|sorry|wait|actually] (and|plus|also|add) [also|add]|^(with|throw in|include)',
+      'i also|(too|as well)$',
+    ),
+    withIt: cues(
+      '[i] (forgot|forgotten|missed) [to (say|add|mention|log)|about]',
+      '(with|to|on|in|alongside) (it|that|them|this)|on the side|on top|to go with',
+      'for (dessert|pudding|afters)|there was also',
+    ),
+    more: cues('another|more|extra|a second|seconds'),
+    multiple: cues('double*|twice|triple*|halve|times|x'),
+    fresh: cues(
+      "just (had|ate|drank|finished|got|grabbed)|later|now|^then|afterwards|(i'm|am) (having|eating)",
+    ),
+  },
+  reply: {
+    beforeName: cues(
+      '[and|please|can you] (save|remember|keep|store|add|make) [that|this|it|these|them] [meal|one|combo] (as|under) [a (usual|favo*) (called|named)|my usual|the name]',
+      '[and] (save|add) ~ (usual*|favo*) [and] (as|called|named|call it)',
+      '[and] (name|call) (it|that|this) [meal]|[and] make (that|this|it) my [usual]',
+    ),
+    afterName: cues('[please|pls|thanks|for next time|for me|instead]$'),
+    save: cues(
+      '[and|please|can you] (save|remember|keep|add|make) [that|this|it] [meal|one] [as|to|in] (a|my|the|one of my) (usual*|favo*|regular*) [meal*|please]$',
+      '^save (that|this|it) [meal|one] [please|for next time]$',
+    ),
+    yes: cues(
+      '^(yes|yeah|yep|yup|sure|ok|okay|k|alright|fine|cool|great|nice|perfect|good|got it|sounds good|go on|do it|right|lol|haha*|no|nope|nah)',
+    ),
+    replace: cues('replace|overwrite|update|^(yes|yeah|yep|sure|ok|okay|do it)'),
+    ordinals: [
+      cues('first|1st|former|top one'),
+      cues('second|2nd|latter|middle'),
+      cues('third|3rd'),
+      cues('fourth|4th'),
+    ],
+    last: cues('last [one]|bottom one'),
+    picking: cues(
+      "(i'll|i will|let's) (have|take|go with|go for|do|try)|(go|going|went) (with|for)",
+      'sounds (good|great|nice)|it is|option|number|that one|i (choose|pick|want)|give me',
+      '^(yes|yeah|yep|sure|go on)',
+    ),
+    greeting: cues(
+      'hi|hii*|hey*|hello|hiya|howdy|yo|good (morning|afternoon|evening)|^(morning|evening)$|how are you',
+      "what's up|sup",
+    ),
+    thanks: cues("thank*|thx|ty|cheers|ta|appreciate*|you're the best"),
+    farewell: cues('bye|goodbye|good night|^night$|see (you|ya)|talk (later|soon)|gn'),
+  },
+};
