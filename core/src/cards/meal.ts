@@ -1,8 +1,8 @@
 import { localDay } from '../diary/days';
-import { roundTenth, scaleNutrition, sumNutrition } from '../diary/nutrition';
+import { NUTRIENTS, roundTenth, scaleNutrition, sumNutrition, type Nutrient } from '../diary/nutrition';
 import type { ProposedEntry } from '../records/conversation';
 import { MAX_NAME_LENGTH } from '../records/limits';
-import type { Meal, MealItem } from '../records/meals';
+import type { Meal, MealItem, Nutrition } from '../records/meals';
 import type { Draft } from '../records/rows';
 
 export function mealName(items: readonly MealItem[]): string {
@@ -42,6 +42,30 @@ export function scaleItem(item: MealItem, factor: number): MealItem {
     quantity: item.quantity * factor,
     grams: item.grams === null ? null : roundTenth(item.grams * factor),
   };
+}
+
+/** One nutrient's total, shared among the items as before. Running sums are rounded, so the shares add up. */
+function shareOut(items: readonly MealItem[], nutrient: Nutrient, total: number): number[] {
+  const round = nutrient === 'kcal' ? Math.round : roundTenth;
+  const isUnshared = items.every((item) => !item[nutrient]);
+  const weights = items.map((item) => (isUnshared ? 1 : (item[nutrient] ?? 0)));
+  const upTo = (count: number): number => weights.slice(0, count).reduce((sum, weight) => sum + weight, 0);
+  const givenTo = (count: number): number => round((total * upTo(count)) / upTo(items.length));
+  return items.map((_, index) => round(givenTo(index + 1) - givenTo(index)));
+}
+
+/** The items, changed in proportion so that they add up to totals that the user typed. */
+export function fitItemsTo(totals: Nutrition, items: readonly MealItem[]): MealItem[] {
+  const sum = sumNutrition(items);
+  const changed = NUTRIENTS.filter((nutrient) => totals[nutrient] !== sum[nutrient]);
+  return changed.reduce<MealItem[]>(
+    (fitted, nutrient) => {
+      const total = totals[nutrient];
+      const shares = total === null ? [] : shareOut(items, nutrient, total);
+      return fitted.map((item, index) => ({ ...item, [nutrient]: shares[index] ?? null, origin: 'stated' }));
+    },
+    [...items],
+  );
 }
 
 export function entryRow(entry: ProposedEntry): Draft<'mealEntry'> {

@@ -41,7 +41,7 @@ export class RowLayers {
     let rows = this.liveRows.get(table);
     if (!rows) {
       const newest = new Map(tableOf(this.confirmed, table));
-      for (const id of tableOf(this.unsent, table).keys()) newest.set(id, this.find({ table, id })!);
+      for (const id of tableOf(this.unsent, table).keys()) newest.set(id, this.find<Table>({ table, id })!);
       rows = [...newest.values()].filter((row) => !row.deleted);
       this.liveRows.set(table, rows);
     }

@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParams = {
+  Today: undefined;
+  Chat: undefined;
+};
+
+/** Screens that open over the tabs, with their parameters. */
+export type PageParams = {
+  Entry: { id?: string; day?: string } | undefined;
+  Settings: undefined;
+};
+
+export type RootParams = PageParams & {
+  Tabs: NavigatorScreenParams<TabParams>;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type every `navigate`
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootParams {}
+  }
+}
+
+// The screenshot tour and the accessibility tests visit every path in these two tables.
+export const TAB_ROUTES = {
+  Today: { path: '' },
+  Chat: { path: 'conversation' },
+} as const satisfies Record<keyof TabParams, { path: string }>;
+
+/** Each is drawn by `<name>Screen` in later-screens.ts. A path must not be one of the API's. */
+export const PAGE_ROUTES = {
+  Entry: { path: 'entry/:id?', isSheet: true },
+  Settings: { path: 'settings' },
+} as const satisfies Record<keyof PageParams, { path: string; isSheet?: true }>;

@@ -1,0 +1,7 @@
+import 'intl-pluralrules';
+
+import { registerRootComponent } from 'expo';
+
+import { Root } from '@/app/root';
+
+registerRootComponent(Root);

@@ -1,0 +1,4 @@
+// A browser has no haptics worth the name.
+export function feelSuccess(): void {}
+
+export function feelTick(): void {}

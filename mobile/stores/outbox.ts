@@ -1,0 +1,140 @@
+import type { ChatRequest, ChatResponse } from '@tracker/core/api/chat';
+import { cardIdFor } from '@tracker/core/records/ids';
+import { accountPrefix, readJson } from '@tracker/core/sync/key-value-store';
+import { oneAtATime } from '@tracker/core/sync/one-at-a-time';
+import { usualCardFor } from '@tracker/core/usuals/usual-card';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+
+import { deviceStorage } from '@/services/device-storage';
+import { isRefusal } from '@/services/http';
+import { currentLocale } from '@/services/i18n';
+import { deviceTimeZone } from '@/utils/time-zone';
+
+import { currentAccount, isCurrent, useAccount, type Account } from './account';
+import { isSpent, refreshAllowance, useAllowance } from './allowance';
+import { rowsOf, save } from './records';
+import { whileReachable } from './sync';
+import { showStorageFailure } from './toast';
+
+// Longer than the server's deadline for a model.
+const REPLY_TIMEOUT_MS = 75_000;
+
+export interface OutgoingMessage {
+  request: ChatRequest;
+  /** A `blocked` message waits for more allowance; a `failed` one waits for the user. */
+  state: 'queued' | 'blocked' | 'failed';
+  /** The server's words for why it failed. */
+  failure?: string;
+}
+
+/** Messages that have no reply yet, oldest first. Each is stored under a key of its own. */
+export const useOutbox = create(() => ({
+  messages: [] as OutgoingMessage[],
+  sendingId: null as string | null,
+}));
+
+useAccount.subscribe(({ account }, previous) => {
+  if (account !== previous.account) useOutbox.setState({ messages: [], sendingId: null });
+});
+
+const deliveries = oneAtATime();
+
+function keyOf({ userId }: Account, messageId = ''): string {
+  return `${accountPrefix(userId)}outbox/${messageId}`;
+}
+
+function show(changed: OutgoingMessage[]): void {
+  useOutbox.setState(({ messages }) => {
+    const byId = new Map([...messages, ...changed].map((message) => [message.request.id, message]));
+    return { messages: [...byId.values()].sort((a, b) => a.request.sentAt.localeCompare(b.request.sentAt)) };
+  });
+}
+
+function keep(account: Account, message: OutgoingMessage): void {
+  if (isCurrent(account)) show([message]);
+  deviceStorage.set(keyOf(account, message.request.id), JSON.stringify(message)).catch(showStorageFailure);
+}
+
+async function forget(account: Account, messageId: string): Promise<void> {
+  useOutbox.setState(({ messages }) => ({
+    messages: messages.filter(({ request }) => request.id !== messageId),
+  }));
+  await deviceStorage.removeMany([keyOf(account, messageId)]);
+}
+
+function isPayable({ request, state }: OutgoingMessage): boolean {
+  const unit = request.kind === 'plate' || request.kind === 'menu' ? 'photo' : 'message';
+  return state === 'queued' || (state === 'blocked' && !isSpent(useAllowance.getState().allowance, unit));
+}
+
+async function deliver(account: Account, request: ChatRequest): Promise<void> {
+  try {
+    // The assistant must see what was logged or deleted before this message.
+    await account.replica.push();
+    const answer = await account.api<ChatResponse>('POST', '/chat', {
+      body: request,
+      timeoutMs: REPLY_TIMEOUT_MS,
+    });
+    if (answer.failed) return keep(account, { request, state: 'failed', failure: answer.text });
+    if (isCurrent(account)) useAllowance.setState({ allowance: answer.allowance });
+    await account.replica.accept(answer.rows);
+    await forget(account, request.id);
+  } catch (error) {
+    if (isRefusal(error, 400, 413, 422, 500)) return keep(account, { request, state: 'failed' });
+    if (!isRefusal(error, 402)) throw error;
+    await refreshAllowance();
+    keep(account, { request, state: 'blocked' });
+  }
+}
+
+/** Sends what is waiting, in order, and stops at the first message that cannot reach the server. */
+export function deliverMessages(): Promise<void> {
+  const account = currentAccount();
+  return deliveries(async () => {
+    for (const { request } of useOutbox.getState().messages.filter(isPayable)) {
+      const isStillWanted = useOutbox
+        .getState()
+        .messages.some((message) => message.request.id === request.id);
+      if (!isCurrent(account) || !isStillWanted) continue;
+      useOutbox.setState({ sendingId: request.id });
+      const wasReached = await whileReachable(() => deliver(account, request));
+      useOutbox.setState({ sendingId: null });
+      if (!wasReached) return;
+    }
+  });
+}
+
+/** Picks up what an earlier run left. The server answers an id once, however many tabs send it. */
+export async function loadOutbox(): Promise<void> {
+  const account = currentAccount();
+  const stored = await readJson<OutgoingMessage>(deviceStorage, await deviceStorage.keys(keyOf(account)));
+  if (isCurrent(account)) show([...stored.values()]);
+}
+
+export function sendMessage(content: Pick<ChatRequest, 'text' | 'dictated' | 'kind' | 'photo'>): void {
+  const account = currentAccount();
+  const request: ChatRequest = {
+    ...content,
+    id: randomUUID(),
+    locale: currentLocale(),
+    sentAt: new Date().toISOString(),
+    timeZone: deviceTimeZone(),
+  };
+  keep(account, { request, state: 'queued' });
+  const card = content.kind ? null : usualCardFor(request, rowsOf('usualMeal'), rowsOf('mealEntry'));
+  if (card) save({ create: [card] });
+  void deliverMessages();
+}
+
+export function retryMessage({ request }: OutgoingMessage): void {
+  keep(currentAccount(), { request, state: 'queued' });
+  void deliverMessages();
+}
+
+export function cancelMessage({ request }: OutgoingMessage): void {
+  const account = currentAccount();
+  const card = account.replica.find({ table: 'card', id: cardIdFor(request.id) });
+  if (card) save({ remove: [card] });
+  forget(account, request.id).catch(showStorageFailure);
+}
