@@ -1,19 +1,70 @@
 import type { FoodDraft } from '@tracker/core/records/meals';
 import type { Locale } from '@tracker/core/records/vocabulary';
-import { nameKey } from '@tracker/core/text/names';
+import { normaliseDigits } from '@tracker/core/text/numbers';
 
-import { CATALOGUE } from './catalogue';
 import type { FoodMention } from './mention';
+import { courseMentions, type Source } from './reader/course-mentions';
+import { coursesOf, isBare, type Course } from './reader/courses';
+import { joinFillings } from './reader/fillings';
+import { foldNumbers } from './reader/fold-numbers';
+import { gatherPhrases, type FoodPhrase } from './reader/gather-phrases';
+import { phrasesOf } from './reader/phrases';
+import { shareFigure } from './reader/shared-figure';
+import { is, only, textOf } from './reader/token';
+import { tokenise } from './reader/tokenise';
+import { baseKeyOf } from './catalogue';
 
-/** The foods in one eating occasion's words, in order. */
-export function readFoods(text: string, locale: Locale, ownFoods: readonly FoodDraft[]): FoodMention[] {
-  return text.split(/,| and /).flatMap((part): FoodMention[] => {
-    const said = part.trim();
-    const key = nameKey(said.replace(/^an? /, ''));
-    const own = ownFoods.find((food) => nameKey(food.name) === key);
-    const listed = CATALOGUE.find((food) => food.names[locale]?.some((name) => nameKey(name) === key));
-    const rest = { said, amount: null, stated: null, role: 'main' } as const;
-    if (own) return [{ ...rest, food: { kind: 'own', foodId: own.id } }];
-    return listed ? [{ ...rest, food: { kind: 'catalogue', key: listed.key } }] : [];
+function phrasesIn({ main, parts }: Course): FoodPhrase[] {
+  return [...(main ? [main] : []), ...parts.map((part) => part.phrase)];
+}
+
+/** "A pizza ... the pizza was great" names one pizza. An amount given the second time is kept. */
+function withoutRepeats(phrases: readonly FoodPhrase[]): FoodPhrase[] {
+  const earlier = new Map<string, FoodPhrase>();
+  return phrases.filter((phrase) => {
+    const [food, ...others] = only(phrase.tokens, 'food');
+    if (!food) return true;
+    const word = food.atoms.at(-1)?.plain ?? '';
+    const first =
+      earlier.get(baseKeyOf(food.listed)) ?? (food.atoms.length === 1 ? earlier.get(word) : undefined);
+    const pointsBack = phrase.tokens.some((token) => is(token, 'determiner')) && others.length === 0;
+    if (first && pointsBack && phrase.joiner !== 'without' && (isBare(phrase) || isBare(first))) {
+      first.later.push(
+        ...only([...phrase.tokens, ...phrase.later], 'number', 'unit', 'size', 'figure', 'trait'),
+      );
+      return false;
+    }
+    for (const named of [food, ...others]) {
+      earlier.set(baseKeyOf(named.listed), phrase).set(named.atoms.at(-1)?.plain ?? '', phrase);
+    }
+    return true;
   });
+}
+
+function mentionsOf(courses: readonly Course[], source: Source, locale: Locale): FoodMention[] {
+  const mentions: FoodMention[] = [];
+  let list: { from: number; opening: FoodPhrase | undefined } = { from: 0, opening: undefined };
+  for (const course of courses) {
+    const phrases = phrasesIn(course);
+    if (course.main?.joiner !== 'and' || !list.opening) list = { from: mentions.length, opening: phrases[0] };
+    mentions.push(...courseMentions(course, source));
+    const last = phrases.at(-1);
+    const listed = last?.hasLooseFigure ? mentions.slice(list.from) : [];
+    const [stated, ...otherFigures] = listed.flatMap((mention) => mention.stated ?? []);
+    if (listed.length > 1 && stated?.per === 'all' && otherFigures.length === 0) {
+      const said = textOf([...(list.opening?.tokens ?? []), ...(last?.tokens ?? [])], source.text);
+      mentions.splice(list.from, listed.length, ...shareFigure(listed, stated, said, locale));
+    }
+  }
+  return mentions;
+}
+
+/** The foods in one eating occasion's words, in order. docs/food-data.md describes the steps. */
+export function readFoods(typed: string, locale: Locale, ownFoods: readonly FoodDraft[]): FoodMention[] {
+  const text = normaliseDigits(typed);
+  const { tokens, lexicon } = tokenise(text, locale, ownFoods);
+  const { language } = lexicon;
+  const phrases = gatherPhrases(phrasesOf(foldNumbers(tokens), language), language, text);
+  const courses = coursesOf(withoutRepeats(joinFillings(phrases, language)), language);
+  return mentionsOf(courses, { text, lexicon }, locale);
 }

@@ -1,0 +1,100 @@
+import { isMeasured } from '@tracker/core/foods/food-items';
+import type { Unit } from '@tracker/core/records/vocabulary';
+
+import type { Amount, StatedNumbers } from '../mention';
+import { is, isName, only, type Token, type TokenOf } from './token';
+
+// The size printed on one of these is the size of each.
+const CONTAINERS: readonly Unit[] = ['can', 'bottle', 'carton', 'pot', 'bag', 'packet'];
+// These say less than any other unit beside them: お茶碗一杯, "a one cup serving".
+const VAGUE_UNITS: readonly Unit[] = ['serving', 'piece', 'whole'];
+const SPOONS_AND_CUPS: readonly Unit[] = ['cup', 'tbsp', 'tsp'];
+// Nobody counts this many of anything: "rice 150" is a weight.
+const LEAST_BARE_GRAMS = 40;
+
+/** A number and the unit that it counts; either may be missing. */
+interface Quantity {
+  value: number | undefined;
+  unit: TokenOf<'unit'> | undefined;
+  followsFood: boolean;
+}
+
+function quantitiesOf(tokens: readonly Token[]): Quantity[] {
+  const quantities: Quantity[] = [];
+  let followsFood = false;
+  tokens.forEach((token, at) => {
+    const last = quantities.at(-1);
+    const before = tokens[at - 1];
+    if (isName(token)) followsFood = true;
+    else if (is(token, 'number')) {
+      const isExtraHalf =
+        token.value < 1 && is(before, 'unit') && last?.value !== undefined && !isMeasured(before.unit);
+      if (last && (token.adds || isExtraHalf)) last.value = (last.value ?? 1) + token.value;
+      else quantities.push({ value: token.value + (token.adds ? 1 : 0), unit: undefined, followsFood });
+    } else if (is(token, 'unit')) {
+      if (last && !last.unit) last.unit = token;
+      else quantities.push({ value: undefined, unit: token, followsFood });
+    }
+  });
+  return quantities;
+}
+
+function productOf(quantities: readonly Quantity[]): number {
+  return quantities.reduce((product, { value = 1 }) => product * value, 1);
+}
+
+/** "Three 2 oz espressos" is 6 oz, where "2 eggs (100 g)" is 100 g. */
+function measuredAmount(measure: Quantity, all: readonly Quantity[], isEach: boolean): Amount {
+  const counts = all.filter(({ unit }) => !isMeasured(unit?.unit ?? null));
+  const comesRightBefore = (count: Quantity): boolean =>
+    !count.unit && all.indexOf(count) < all.indexOf(measure) && count.followsFood === measure.followsFood;
+  const isPackSize = counts.some(({ unit }) => unit && CONTAINERS.includes(unit.unit));
+  const isTotal =
+    measure.followsFood && ['g', 'kg'].includes(measure.unit?.unit ?? '') && !counts[0]?.followsFood;
+  const multiplying = isEach || (isPackSize && !isTotal) ? counts : counts.filter(comesRightBefore);
+  const quantity = (measure.value ?? 1) * (measure.unit?.times ?? 1) * productOf(multiplying);
+  return { quantity, unit: measure.unit?.unit ?? 'g' };
+}
+
+/** The amount that a phrase's numbers, sizes and units add up to. */
+export function amountOf(tokens: readonly Token[]): Amount | null {
+  const quantities = quantitiesOf(tokens);
+  const isEach = tokens.some((token) => is(token, 'each')) && !tokens.some((token) => is(token, 'figure'));
+  const measures = quantities.filter(({ unit }) => isMeasured(unit?.unit ?? null));
+  const measure =
+    measures.find(({ unit, value }) => unit?.unit === 'g' && value !== undefined) ?? measures[0];
+  if (measure) return measuredAmount(measure, quantities, isEach);
+
+  const units = quantities.flatMap(({ unit }) => unit ?? []);
+  const named =
+    units.find(
+      ({ unit }) => SPOONS_AND_CUPS.includes(unit) && units.length > 1 && quantities[0]?.unit?.unit !== 'pot',
+    ) ??
+    units.find(({ unit }) => !VAGUE_UNITS.includes(unit)) ??
+    units[0];
+  const sizes = only(tokens, 'size');
+  const size = sizes[0]?.size;
+  const [count, ...others] = quantities.filter(({ value }) => value !== undefined);
+  if (!count && !named && !size)
+    return tokens.some((token) => is(token, 'article')) ? { quantity: 1, unit: null } : null;
+  const quantity = productOf([
+    ...(count ? [count] : []),
+    ...others.filter(({ value = 1 }) => value < 1 || count?.value === 1),
+  ]);
+  if (!named)
+    return { quantity, unit: size ?? (quantity >= LEAST_BARE_GRAMS && count?.followsFood ? 'g' : null) };
+  // In "a slice of a large pizza" the size is the pizza's.
+  const isUnitsSize =
+    sizes[0] &&
+    !tokens.slice(0, tokens.indexOf(sizes[0])).some((token) => token === named && named.unit === 'slice');
+  return { quantity: quantity * named.times, unit: named.unit, ...(size && isUnitsSize && { size }) };
+}
+
+export function statedOf(tokens: readonly Token[]): StatedNumbers | null {
+  const figures = only(tokens, 'figure').map((token) => token.stated);
+  if (!figures.some((figure) => figure.per === undefined)) return null;
+  const isEach = tokens.some((token) => is(token, 'each', 'per') && token.atoms[0]?.script !== 'mark');
+  // "Two 100 calorie bars" gives the figure for one.
+  const describesOne = tokens.some((token, at) => is(token, 'figure') && is(tokens[at - 1], 'number'));
+  return Object.assign({ per: isEach || describesOne ? 'each' : 'all' }, ...figures) as StatedNumbers;
+}

@@ -1,0 +1,59 @@
+import type { CatalogueFood } from '../catalogue';
+import { isKind, kindOf } from '../food-kinds';
+import type { Language } from './language';
+import { is, type Token, type TokenOf } from './token';
+
+/** Words for a whole class, which give way to a food beside them: "cheddar cheese", "drumstick meat". */
+const GENERAL_KEYS = new Set([
+  ...['meat', 'fish', 'seafood', 'cheese', 'fruit', 'berries', 'vegetables', 'greens', 'lettuce', 'melon'],
+  ...['beans', 'nuts', 'seeds', 'cereal', 'bread', 'pasta', 'noodles', 'sauce', 'salad-dressing', 'spices'],
+  ...['soft-drink', 'juice', 'beer', 'wine', 'cocktail', 'coffee', 'tea', 'candy', 'cookie', 'crackers'],
+  ...['sandwich', 'soup', 'sausage', 'oil', 'sweetener', 'mushrooms', 'hamburger', 'pastry'],
+]);
+
+export function givesWayTo(head: CatalogueFood, other: CatalogueFood): boolean {
+  return GENERAL_KEYS.has(head.key) && head.group === other.group && kindOf(head) === kindOf(other);
+}
+
+export function isPlain(food: CatalogueFood): boolean {
+  return isKind(food, 'protein', 'vegetable', 'starch', 'fruit', 'cheese');
+}
+
+/** Where bare neighbours are as often a list ("poulet riz"), only these pairs are one food. */
+function clearlyDescribes(describing: CatalogueFood, head: CatalogueFood): boolean {
+  if (givesWayTo(head, describing)) return true;
+  if (isKind(head, 'filled')) return isKind(describing, 'protein', 'cheese', 'vegetable', 'seasoning');
+  return isKind(head, 'treat', 'drink') && isKind(describing, 'fruit', 'seasoning');
+}
+
+function usuallyDescribes(describing: CatalogueFood, head: CatalogueFood): boolean {
+  if (kindOf(describing) === kindOf(head)) return (describing.group === 'eggs') === (head.group === 'eggs');
+  if (isKind(describing, 'filled', 'dish', 'bread'))
+    return isKind(head, 'filled', 'dish', 'treat', 'seasoning', 'fat', 'cereal');
+  return !(describing.group === 'eggs' && isKind(head, 'bread'));
+}
+
+/** Whether two foods with no joining word between them are one, as in "peach yogurt". */
+export function areOneFood(
+  first: TokenOf<'food' | 'own'>,
+  between: readonly Token[],
+  second: TokenOf<'food' | 'own'>,
+  language: Language,
+): boolean {
+  if (between.some((token) => is(token, 'link'))) return true;
+  if (first.role === 'own' || second.role === 'own' || between.some((token) => is(token, 'determiner')))
+    return false;
+  const [describing, head] = language.headFirst ? [second, first] : [first, second];
+  if (describing.isIngredient || head.isIngredient) return true;
+  const script = second.atoms[0]?.script;
+  const isSpaced = [...between, second].some((token) => token.atoms[0]?.afterSpace);
+  if (script === 'latin' && language.locale === 'en') return usuallyDescribes(describing.listed, head.listed);
+  if (script !== 'latin' && between.some((token) => !is(token, 'trait'))) return false;
+  if (!isSpaced)
+    return (
+      !isKind(describing.listed, 'dish', 'filled', 'starch') ||
+      !isKind(head.listed, 'drink', 'filled', 'dish')
+    );
+  const isSpaceAListMark = script !== 'latin' && script !== 'hangul';
+  return !isSpaceAListMark && clearlyDescribes(describing.listed, head.listed);
+}

@@ -1,0 +1,149 @@
+import { isMeasured } from '@tracker/core/foods/food-items';
+
+import { baseKeyOf, type CatalogueFood } from '../catalogue';
+import { isKind } from '../food-kinds';
+import type { Amount, FoodMention } from '../mention';
+import { amountOf, statedOf } from './amounts';
+import { chooseFood, type BarePart, type Choice } from './choose-food';
+import { headFood, isBare, type Course, type CoursePart } from './courses';
+import type { FoodPhrase } from './gather-phrases';
+import type { Lexicon } from './lexicon';
+import { is, only, textOf, type Token } from './token';
+import { nameIn, strangeHead } from './unknown-foods';
+
+/** The message, and the lexicon that it was read with. */
+export interface Source {
+  text: string;
+  lexicon: Lexicon;
+}
+
+// A beaten egg with its share of fat or milk.
+const COOKED_EGG_GRAMS = 55;
+
+function wordsOf({ tokens, later }: FoodPhrase): Token[] {
+  return [...tokens, ...later];
+}
+
+/** "A whole pizza" is all of it, where "whole milk" is a kind. */
+function amountFor(tokens: readonly Token[], listed: CatalogueFood | undefined): Amount | null {
+  const amount = amountOf(tokens);
+  const saysWhole = only(tokens, 'trait').some(({ trait }) => trait === 'whole');
+  const isAllOfIt = saysWhole && !amount?.unit && listed?.units.whole !== undefined;
+  return isAllOfIt ? { quantity: amount?.quantity ?? 1, unit: 'whole' } : amount;
+}
+
+function mentionsOf(
+  phrase: FoodPhrase,
+  role: FoodMention['role'],
+  choice: Choice | undefined,
+  source: Source,
+): FoodMention[] {
+  const { text, lexicon } = source;
+  const tokens = wordsOf(phrase);
+  const own = only(tokens, 'own').at(lexicon.language.headFirst ? 0 : -1);
+  const stated = statedOf(tokens);
+  const rest = { said: nameIn(phrase.tokens, text), amount: amountFor(tokens, choice?.listed), stated, role };
+  if (own) return [{ ...rest, food: { kind: 'own', foodId: own.foodId } }];
+  if (!choice) return [{ ...rest, food: { kind: 'unplaced' } }];
+  const main: FoodMention = { ...rest, food: { kind: 'catalogue', key: choice.listed.key } };
+  if (stated || role === 'without') return [main];
+  const bare = { amount: null, stated: null };
+  const extras = choice.extras.map(({ token, role: extraRole }): FoodMention => {
+    return {
+      ...bare,
+      food: { kind: 'catalogue', key: token.listed.key },
+      said: textOf([token], text),
+      role: extraRole,
+    };
+  });
+  const strange = strangeHead(phrase.tokens, lexicon.language, text);
+  const unplaced: FoodMention[] = strange
+    ? [{ ...bare, food: { kind: 'unplaced' }, said: textOf([strange], text), role: 'addition' }]
+    : [];
+  return [main, ...extras, ...unplaced];
+}
+
+/** "On rye" and "in a bun" say what a sandwich is made of, and "in syrup" how fruit was canned. */
+function onlyDescribes({ phrase, role }: CoursePart, dish: CatalogueFood, source: Source): boolean {
+  const food = headFood(phrase, source.lexicon.language);
+  if (role === 'without' || !food) return false;
+  if (isKind(dish, 'filled') && dish.group !== 'soups' && isKind(food, 'bread', 'starch')) {
+    const isCounted = wordsOf(phrase).some((token) => is(token, 'number'));
+    return (
+      !isCounted && (phrase.joiner === 'on' || role === 'ingredient' || /^(tortilla|bun)/.test(food.key))
+    );
+  }
+  return isBare(phrase) && role === 'ingredient' && (food.key === 'water' || isKind(dish, 'fruit'));
+}
+
+/** A dish whose parts all have amounts is those parts: "a sandwich of 60 g bread and 30 g ham". */
+function isSpelledOut(
+  dish: CatalogueFood,
+  amount: Amount | null,
+  parts: readonly CoursePart[],
+  source: Source,
+): boolean {
+  const counted = parts.filter(({ phrase, role }) => role !== 'without' && !isBare(phrase));
+  const isWeighed = isMeasured(amount?.unit ?? null) || amount?.unit === 'cup';
+  if (isWeighed || counted.length < 2 || !(isKind(dish, 'filled', 'dish') || dish.key.startsWith('smoothie')))
+    return false;
+  const hasBread = counted.some(({ phrase }) => isKind(headFood(phrase, source.lexicon.language), 'bread'));
+  return parts[0]?.role === 'ingredient' || (dish.group === 'sandwiches' && hasBread);
+}
+
+/** The eggs of "an omelette of three eggs", which give the omelette its size. */
+function eggsIn(dish: CatalogueFood, parts: readonly CoursePart[], source: Source): CoursePart | undefined {
+  return parts.find(({ phrase }) => {
+    const food = headFood(phrase, source.lexicon.language);
+    return (
+      dish.group === 'eggs' && isKind(dish, 'filled') && food && baseKeyOf(food) === 'egg' && !isBare(phrase)
+    );
+  });
+}
+
+function partMentions(
+  { phrase, role }: CoursePart,
+  host: FoodMention | undefined,
+  source: Source,
+): FoodMention[] {
+  const tokens = wordsOf(phrase);
+  const mentions = mentionsOf(phrase, role, chooseFood(tokens, [], source.lexicon), source);
+  const [first] = mentions;
+  const isOnEach =
+    tokens.some((token) => is(token, 'each')) && !isMeasured(host?.amount?.unit ?? null) && !first?.stated;
+  if (first?.amount && isOnEach) first.amount.quantity *= host?.amount?.quantity ?? 1;
+  return mentions;
+}
+
+export function courseMentions({ main, parts }: Course, source: Source): FoodMention[] {
+  if (!main) return parts.flatMap((part) => partMentions(part, undefined, source));
+  const bareParts = new Map<CoursePart, BarePart>();
+  for (const part of parts) {
+    const token = only(part.phrase.tokens, 'food').at(source.lexicon.language.headFirst ? 0 : -1);
+    if (token && isBare(part.phrase)) bareParts.set(part, { token, role: part.role });
+  }
+  const choice = chooseFood(wordsOf(main), [...bareParts.values()], source.lexicon);
+  const mentions = mentionsOf(main, 'main', choice, source);
+  const [host] = mentions;
+  if (!choice || host?.food.kind !== 'catalogue')
+    return [...mentions, ...parts.flatMap((part) => partMentions(part, host, source))];
+
+  const eggs = eggsIn(choice.listed, parts, source);
+  const eggCount = eggs && amountOf(wordsOf(eggs.phrase));
+  if (eggCount && !isMeasured(host.amount?.unit ?? null)) {
+    host.amount = isMeasured(eggCount.unit)
+      ? eggCount
+      : { quantity: eggCount.quantity * COOKED_EGG_GRAMS, unit: 'g' };
+  }
+  const counted = parts.filter((part) => {
+    const bare = bareParts.get(part);
+    // The user's figure for a dish covers what is on it.
+    const isCovered =
+      bare !== undefined && (choice.covered.has(bare) || (host.stated !== null && part.role !== 'addition'));
+    return part !== eggs && !isCovered && !onlyDescribes(part, choice.listed, source);
+  });
+  const others = counted.flatMap((part) => partMentions(part, host, source));
+  if (host.stated || eggs || !isSpelledOut(choice.listed, host.amount, parts, source))
+    return [...mentions, ...others];
+  return others.map((mention) => (mention.role === 'without' ? mention : { ...mention, role: 'main' }));
+}

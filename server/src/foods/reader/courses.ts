@@ -1,0 +1,86 @@
+import { baseKeyOf, type CatalogueFood } from '../catalogue';
+import { isKind } from '../food-kinds';
+import type { FoodMention } from '../mention';
+import type { FoodPhrase } from './gather-phrases';
+import type { Language } from './language';
+import { is, only } from './token';
+
+export interface CoursePart {
+  phrase: FoodPhrase;
+  role: Exclude<FoodMention['role'], 'main'>;
+}
+
+/** A food with what was added to it, cooked with it or left off it. `main` is missing for a lone "no roll". */
+export interface Course {
+  main: FoodPhrase | undefined;
+  parts: CoursePart[];
+}
+
+export function headFood({ tokens }: FoodPhrase, language: Language): CatalogueFood | undefined {
+  return only(tokens, 'food').at(language.headFirst ? 0 : -1)?.listed;
+}
+
+/** It has no amount or figure of its own. */
+export function isBare({ tokens, later }: FoodPhrase): boolean {
+  return ![...tokens, ...later].some((token) => is(token, 'number', 'unit', 'size', 'figure'));
+}
+
+function isTopping(food: CatalogueFood | undefined): boolean {
+  return isKind(food, 'seasoning', 'fat', 'cheese') || (food !== undefined && baseKeyOf(food) === 'milk');
+}
+
+function roleOf(phrase: FoodPhrase, course: Course | undefined, language: Language): FoodMention['role'] {
+  const { joiner, closers, tokens } = phrase;
+  if (joiner === 'without' || closers[0] === 'omitted') return 'without';
+  const food = headFood(phrase, language);
+  const lastRole = course?.parts.at(-1)?.role;
+  if (lastRole === 'without' && (joiner === 'or' || (joiner === 'and' && isTopping(food) && isBare(phrase))))
+    return 'without';
+  if (!course?.main || (course.main.sentence !== phrase.sentence && !isTopping(food))) return 'main';
+  const isServedApart =
+    isKind(food, 'filled', 'dish') ||
+    only(tokens, 'unit').some(({ unit }) => ['glass', 'mug', 'bottle', 'can', 'carton'].includes(unit)) ||
+    (isKind(food, 'drink') && !isTopping(food) && food?.key !== 'water');
+  if (isServedApart) return 'main';
+  if (joiner === 'cookedIn' || joiner === 'madeOf') return 'ingredient';
+  if (joiner === 'with' || joiner === 'on')
+    return food?.key === 'water' && !isBare(phrase) ? 'main' : 'addition';
+  const hasOwnArticle = tokens.some((token) => is(token, 'article'));
+  if (joiner === 'and' && lastRole && lastRole !== 'without' && !hasOwnArticle)
+    return isBare(phrase) ? lastRole : 'addition';
+  const isInDrink = isKind(headFood(course.main, language), 'drink', 'cereal') && isKind(food, 'seasoning');
+  return isInDrink ||
+    (joiner === 'comma' && lastRole === 'addition' && isTopping(food) && !isKind(food, 'drink'))
+    ? 'addition'
+    : 'main';
+}
+
+/** "Milk in my coffee", "butter on toast" and チーズ抜きのバーガー name the part before its dish. */
+function leadingParts(
+  course: Course | undefined,
+  phrase: FoodPhrase,
+  language: Language,
+): CoursePart[] | undefined {
+  if (!course) return undefined;
+  if (!course.main) return course.parts;
+  const isPutOn = (phrase.joiner === 'on' || phrase.joiner === 'cookedIn') && course.parts.length === 0;
+  const isReversed =
+    isPutOn && isTopping(headFood(course.main, language)) && !isTopping(headFood(phrase, language));
+  return isReversed && headFood(phrase, language)?.key !== 'water'
+    ? [{ phrase: course.main, role: 'addition' }]
+    : undefined;
+}
+
+export function coursesOf(phrases: readonly FoodPhrase[], language: Language): Course[] {
+  const courses: Course[] = [];
+  for (const phrase of phrases) {
+    const course = courses.at(-1);
+    const role = roleOf(phrase, course, language);
+    const leading = role === 'without' ? undefined : leadingParts(course, phrase, language);
+    if (leading) courses[courses.length - 1] = { main: phrase, parts: leading };
+    else if (role === 'main') courses.push({ main: phrase, parts: [] });
+    else if (course) course.parts.push({ phrase, role });
+    else courses.push({ main: undefined, parts: [{ phrase, role }] });
+  }
+  return courses;
+}

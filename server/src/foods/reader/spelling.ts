@@ -1,0 +1,85 @@
+import { distance } from 'fastest-levenshtein';
+
+import type { Atom } from './atoms';
+import type { Lexicon } from './lexicon';
+import { rarityOf } from './ordinary-words';
+
+const SHORTEST_CORRECTED = 5;
+const SHORTEST_WITH_ANY_SLIP = 8;
+
+/** A word as it sounds, roughly: what stays the same through doubled letters and wrong vowels. */
+function skeleton(word: string): string {
+  return word
+    .replace(/ck|qu?|k/g, 'c')
+    .replace(/z/g, 's')
+    .replace(/v/g, 'b')
+    .replace(/(?<=.)h/g, '')
+    .replace(/(.)\1/g, '$1')
+    .replace(/[aeiouy]+/g, 'a');
+}
+
+function isTransposed(typed: string, word: string): boolean {
+  const at = [...typed].findIndex((letter, index) => letter !== word[index]);
+  return word === typed.slice(0, at) + typed.charAt(at + 1) + typed.charAt(at) + typed.slice(at + 2);
+}
+
+/** Short words have too many neighbours, so a changed consonant counts as a slip only in a long one. */
+function isSlip(typed: string, word: string): boolean {
+  const edits = distance(typed, word);
+  if (edits > 2) return false;
+  const isLong = typed.length >= SHORTEST_WITH_ANY_SLIP;
+  if (edits === 2)
+    return isTransposed(typed, word) || (typed.length >= 7 && skeleton(typed) === skeleton(word));
+  return isLong || typed.length < word.length || skeleton(typed) === skeleton(word);
+}
+
+const byInitial = new WeakMap<Lexicon, Map<string, string[]>>();
+
+/** The lexicon's words that begin alike, the most used first. */
+function wordsLike(typed: string, lexicon: Lexicon): string[] {
+  const known = byInitial.get(lexicon) ?? new Map<string, string[]>();
+  byInitial.set(lexicon, known);
+  const initial = typed.charAt(0);
+  const words =
+    known.get(initial) ??
+    [...lexicon.vocabulary]
+      .filter(([word]) => word.startsWith(initial) && word.length >= SHORTEST_CORRECTED)
+      .sort(([, a], [, b]) => b - a)
+      .map(([word]) => word);
+  known.set(initial, words);
+  return words;
+}
+
+function respelled(typed: string, lexicon: Lexicon): string[] | undefined {
+  const { language, vocabulary } = lexicon;
+  const singular = typed.replace(/s$/, '');
+  const word = wordsLike(typed, lexicon).find(
+    (known) =>
+      Math.abs(known.length - typed.length) <= 2 &&
+      (isSlip(typed, known) ||
+        (singular !== typed && singular.length >= SHORTEST_CORRECTED && isSlip(singular, known))),
+  );
+  if (word && (!language.notNouns.test(typed) || word.slice(-2) === typed.slice(-2))) return [word];
+  // A name typed without its space: "peanutbutter".
+  for (let cut = 3; cut <= typed.length - 3; cut++) {
+    const halves = [typed.slice(0, cut), typed.slice(cut)];
+    const key = halves.map((plain) => lexicon.stemOf({ plain, script: 'latin' })).join(' ');
+    if (vocabulary.has(halves[0] ?? '') && lexicon.sensesOf(key)) return halves;
+  }
+  return undefined;
+}
+
+/** Corrects words that are in no dictionary. An ordinary word is never changed, however like a food it is. */
+export function correctSpelling(
+  atoms: Atom[],
+  lexicon: Lexicon,
+  isKnownElsewhere: (atom: Atom) => boolean,
+): Atom[] {
+  return atoms.flatMap((atom) => {
+    const { plain, script } = atom;
+    if (script !== 'latin' || plain.length < SHORTEST_CORRECTED) return [atom];
+    const isKnown = lexicon.vocabulary.has(plain) || lexicon.sensesOf(lexicon.stemOf(atom));
+    if (isKnown || rarityOf(plain, lexicon.language) !== 'strange' || isKnownElsewhere(atom)) return [atom];
+    return respelled(plain, lexicon)?.map((word) => ({ ...atom, text: word, plain: word })) ?? [atom];
+  });
+}
