@@ -96,7 +96,9 @@ function gramsOfHouseholdUnit(unit: HouseholdUnit, food: CatalogueFood, locale: 
   const millilitres = MILLILITRES[unit] ?? (isKind(food, 'drink') ? DRINK_MILLILITRES[unit] : undefined);
   if (millilitres !== undefined) return millilitres * densityOf(food);
   const standIns = (STAND_INS[unit] ?? []).map((other) => listedGrams(food, other, locale));
-  return standIns.find((grams) => grams !== undefined) ?? SMALL_AMOUNT_GRAMS[unit];
+  const dishful =
+    unit === 'bowl' || unit === 'plate' ? Math.max(food.portion, food.units.cup ?? 0) : undefined;
+  return standIns.find((grams) => grams !== undefined) ?? dishful ?? SMALL_AMOUNT_GRAMS[unit];
 }
 
 /** What a bare count counts. */
@@ -117,6 +119,8 @@ function gramsOfSizedUnit(unit: HouseholdUnit, size: Size, food: CatalogueFood, 
   const isBag = unit === 'bag' || unit === 'packet';
   const isInRange = plain >= (small ?? medium ?? Infinity) && plain <= (large ?? medium ?? 0);
   const isNatural = isServedIn || isBag || unit === 'serving' || (isInRange && !(unit in MILLILITRES));
+  // A single-serving box is the smallest there is, and it holds a portion.
+  if (unit === 'carton' && size !== 'large') return plain;
   return (isNatural ? food.units[size] : undefined) ?? plain * SIZE_FACTORS[size];
 }
 
@@ -134,8 +138,8 @@ function gramsOfUnit(
   const portion = ownPortion ?? typical;
   if (unit === null) {
     // Half a pizza is half of the whole, where two pancakes are two pieces.
-    const whole = quantity < 1 || isKind(listed, 'filled') ? listed.units.whole : undefined;
-    const one = gramsOfOne(listed, locale) ?? whole;
+    const whole = quantity < 1 || listed.key.startsWith('pizza') ? listed.units.whole : undefined;
+    const one = whole ?? gramsOfOne(listed, locale);
     return one === undefined || (one === typical && portion < one * MAX_PIECE_RATIO) ? portion : one;
   }
   const plain = (unit === 'serving' ? undefined : gramsOfHouseholdUnit(unit, listed, locale)) ?? portion;

@@ -5,6 +5,7 @@ import { normaliseDigits } from '@tracker/core/text/numbers';
 import type { FoodMention } from './mention';
 import { courseMentions, type Source } from './reader/course-mentions';
 import { coursesOf, isBare, type Course } from './reader/courses';
+import { joinDescriptions } from './reader/descriptions';
 import { joinFillings } from './reader/fillings';
 import { foldNumbers } from './reader/fold-numbers';
 import { gatherPhrases, type FoodPhrase } from './reader/gather-phrases';
@@ -28,7 +29,19 @@ function withoutRepeats(phrases: readonly FoodPhrase[]): FoodPhrase[] {
     const first =
       earlier.get(baseKeyOf(food.listed)) ?? (food.atoms.length === 1 ? earlier.get(word) : undefined);
     const pointsBack = phrase.tokens.some((token) => is(token, 'determiner')) && others.length === 0;
-    if (first && pointsBack && phrase.joiner !== 'without' && (isBare(phrase) || isBare(first))) {
+    const isSpelledOut =
+      first !== undefined &&
+      first.joiner !== 'with' &&
+      !first.tokens.some((token) => is(token, 'article')) &&
+      isBare(first) &&
+      !isBare(phrase) &&
+      first.closers.includes('stop');
+    if (
+      first &&
+      (pointsBack || isSpelledOut) &&
+      phrase.joiner !== 'without' &&
+      (isBare(phrase) || isBare(first))
+    ) {
       first.later.push(
         ...only([...phrase.tokens, ...phrase.later], 'number', 'unit', 'size', 'figure', 'trait'),
       );
@@ -64,7 +77,11 @@ export function readFoods(typed: string, locale: Locale, ownFoods: readonly Food
   const text = normaliseDigits(typed);
   const { tokens, lexicon } = tokenise(text, locale, ownFoods);
   const { language } = lexicon;
-  const phrases = gatherPhrases(phrasesOf(foldNumbers(tokens), language), language, text);
+  const phrases = gatherPhrases(
+    joinDescriptions(phrasesOf(foldNumbers(tokens), language), language, text),
+    language,
+    text,
+  );
   const courses = coursesOf(withoutRepeats(joinFillings(phrases, language)), language);
   return mentionsOf(courses, { text, lexicon }, locale);
 }

@@ -9,14 +9,17 @@ import {
 import type { FoodDraft, MealItem, Nutrition } from '@tracker/core/records/meals';
 import { nameKey } from '@tracker/core/text/names';
 
+import type { CatalogueFood } from './catalogue';
 import {
   additionGrams,
   coversIngredients,
   ingredientGrams,
+  isWeighedWith,
   partOf,
   type Part,
   type Served,
 } from './dish-parts';
+import { isKind } from './food-kinds';
 import { draftFood, findSource, nameFromWords, type FoodSource, type ResolveContext } from './food-sources';
 import type { FoodMention } from './mention';
 import { weigh } from './portions';
@@ -62,6 +65,16 @@ function servedOf({ source, amount }: Helping): Served | undefined {
   return source?.listed && { listed: source.listed, amount };
 }
 
+/** An ingredient takes its share of a weighed dish, and comes on top of any other. */
+function mixInto(host: Helping, dish: Served, helping: Helping, ingredient: CatalogueFood): boolean {
+  const left = (dish.amount.grams ?? 0) - host.removed.reduce((sum, part) => sum + part.grams, 0);
+  const grams = ingredientGrams({ ...dish, amount: inGrams(left) }, ingredient);
+  if (grams === 0 || host.mention.stated) return false;
+  helping.amount = inGrams(grams);
+  if (coversIngredients(dish)) host.removed.push({ listed: dish.listed, grams });
+  return true;
+}
+
 /** Fits an addition, an ingredient or a "without" to its dish. False when it needs no item of its own. */
 function fitToHost(helping: Helping, host: Helping | undefined): boolean {
   const { role, amount, stated } = helping.mention;
@@ -80,20 +93,18 @@ function fitToHost(helping: Helping, host: Helping | undefined): boolean {
   }
   if (role === 'without') return false;
   if (!named || isSpecified) return true;
-  const grams =
-    role === 'ingredient' && dish ? ingredientGrams(dish, named) : additionGrams(dish?.listed, named);
-  if (grams === 0) return false;
+  if (host && dish && (role === 'ingredient' || isWeighedWith(dish, named)))
+    return mixInto(host, dish, helping, named);
+  const grams = additionGrams(dish?.listed, named);
   if (grams !== undefined && !hasOwnPortion(helping)) helping.amount = inGrams(grams);
-  if (role === 'ingredient' && host && dish && grams && coversIngredients(dish)) {
-    host.removed.push({ listed: dish.listed, grams: helping.amount.grams ?? 0 });
-  }
   return true;
 }
 
-/** A portion that the user set holds wherever the food appears, if it is not a whole serving's size. */
+/** A portion of butter or sugar that the user has set holds as an addition too. One of milk is a glass. */
 function hasOwnPortion({ source }: Helping): boolean {
-  const portion = source?.food.origin === 'corrected' ? source.food.portionGrams : null;
-  return portion !== null && source?.listed !== undefined && source.listed.addOn === source.listed.portion;
+  const isOwnPortion =
+    source?.food.origin === 'corrected' && source.food.portionGrams !== source.listed?.portion;
+  return isOwnPortion && isKind(source.listed, 'fat', 'seasoning');
 }
 
 function withoutParts(whole: Nutrition, parts: Part[]): Nutrition {

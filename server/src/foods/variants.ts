@@ -6,7 +6,7 @@ const NEAREST: Partial<Record<Trait, Trait[]>> = {
   raw: ['dry'],
   dry: ['raw', 'dried'],
   dried: ['dry'],
-  cooked: ['boiled', 'steamed', 'baked'],
+  cooked: ['boiled', 'steamed'],
   boiled: ['steamed', 'poached', 'cooked', 'noFat'],
   steamed: ['boiled', 'poached', 'cooked', 'noFat'],
   poached: ['boiled', 'steamed'],

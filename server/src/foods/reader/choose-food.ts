@@ -1,4 +1,4 @@
-import type { CatalogueFood } from '../catalogue';
+import { catalogueFood, type CatalogueFood } from '../catalogue';
 import { partOf } from '../dish-parts';
 import { isKind, kindOf } from '../food-kinds';
 import type { Trait } from '../traits';
@@ -18,15 +18,20 @@ export interface BarePart {
 export interface Choice {
   listed: CatalogueFood;
   /** Describing foods that count as well: the butter of "buttered toast". */
-  extras: { token: FoodToken; role: 'addition' | 'ingredient' }[];
+  extras: { listed: CatalogueFood; token: Token; role: 'addition' | 'ingredient' }[];
   /** The parts that the chosen food's numbers cover. */
   covered: Set<BarePart>;
 }
 
+const FRYING: readonly Trait[] = ['fried', 'deepFried', 'breaded', 'sauteed', 'withFat'];
+
 function headOf(foods: FoodToken[], lexicon: Lexicon): FoodToken | undefined {
   const named = foods.filter((token) => !token.isIngredient);
   const [head = foods[0], next] = lexicon.language.headFirst ? named : named.toReversed();
-  return head && next && givesWayTo(head.listed, next.listed) ? next : head;
+  if (!head || !next) return head;
+  // In "bean taco corn tortilla" the last words only describe the dish.
+  const isDishFirst = isKind(next.listed, 'filled') && isKind(head.listed, 'bread');
+  return isDishFirst || givesWayTo(head.listed, next.listed) ? next : head;
 }
 
 /** The catalogue name that uses most of the phrase's words, in whatever order they came. */
@@ -38,11 +43,12 @@ function longestName(
 ): LongName | undefined {
   const headWords = lexicon.contentWords(head.atoms);
   const isFilled = isKind(head.listed, 'filled');
+  const takesParts = isFilled || (isKind(head.listed, 'dish', 'treat') && head.listed.key !== 'salad');
   let best: LongName | undefined;
   for (const name of lexicon.namesHeadedBy(lexicon.headWord(head.atoms))) {
     if (name.words.length <= (best?.words.length ?? headWords.length)) continue;
     const isSaid = (word: string): boolean =>
-      own.has(word) || ((isFilled || name.hasJoiner) && fromParts.has(word));
+      own.has(word) || ((takesParts || name.hasJoiner) && fromParts.has(word));
     const keepsHead = isFilled || headWords.every((word) => name.words.includes(word));
     if (keepsHead && name.words.every(isSaid)) best = name;
   }
@@ -52,8 +58,9 @@ function longestName(
 function traitsOfPart({ token: { listed }, role }: BarePart, dish: CatalogueFood): Trait[] {
   if (role === 'without')
     return isKind(listed, 'fat') ? ['noFat'] : listed.key === 'sugar' ? ['unsweetened'] : [];
-  if (isKind(listed, 'fat'))
-    return role === 'ingredient' && listed.key !== 'cooking-spray' ? ['withFat'] : [];
+  if (listed.key === 'cooking-spray') return ['noFat'];
+  if (isKind(listed, 'fat')) return role === 'ingredient' ? ['withFat'] : [];
+  if (dish.traits?.includes('sweetened') && /sweetener|stevia/.test(listed.key)) return ['diet'];
   const isSwapped = partOf({ listed: dish, amount: { quantity: 1, unit: 'serving', grams: null } }, listed);
   return isSwapped && listed.variantOf ? (listed.traits ?? []) : [];
 }
@@ -70,6 +77,14 @@ function extraRole(describing: FoodToken, food: CatalogueFood): 'addition' | 'in
   return isKind(listed, 'protein', 'vegetable', 'starch') && kindOf(listed) !== kindOf(food)
     ? 'ingredient'
     : undefined;
+}
+
+/** Frying adds oil to a plain food that has no fried variant. */
+function fryingOil(tokens: readonly Token[], food: CatalogueFood): Choice['extras'] {
+  const oil = catalogueFood('oil');
+  const token = only(tokens, 'trait').find(({ trait }) => FRYING.includes(trait));
+  const isCounted = food.traits?.some((trait) => FRYING.includes(trait));
+  return oil && token && isPlain(food) && !isCounted ? [{ listed: oil, token, role: 'ingredient' }] : [];
 }
 
 /** The one catalogue food that a phrase means, given its traits and the parts that follow it. */
@@ -95,7 +110,8 @@ export function chooseFood(
   const lent = describing.flatMap(({ listed }): Trait[] =>
     isKind(listed, 'fat') ? ['withFat'] : traitsLentBy(listed),
   );
-  let listed = variantWith(name?.listed ?? head.listed, [...said, ...lent]);
+  const named = name?.listed ?? head.listed;
+  let listed = variantWith(named, [...said, ...lent]);
   for (const part of parts.filter((each) => !covered.has(each))) {
     const traits = traitsOfPart(part, listed);
     const variant = traits.length > 0 ? variantWith(listed, traits) : listed;
@@ -110,7 +126,10 @@ export function chooseFood(
   }
   const extras = describing.flatMap((token) => {
     const role = extraRole(token, listed);
-    return role ? [{ token, role }] : [];
+    return role ? [{ listed: token.listed, token, role }] : [];
   });
-  return { listed, extras, covered };
+  const namesFat = [...describing, ...parts.map((part) => part.token)].some((token) =>
+    isKind(token.listed, 'fat'),
+  );
+  return { listed, extras: [...extras, ...(namesFat ? [] : fryingOil(tokens, listed))], covered };
 }

@@ -28,6 +28,7 @@ function clearlyDescribes(describing: CatalogueFood, head: CatalogueFood): boole
 
 function usuallyDescribes(describing: CatalogueFood, head: CatalogueFood): boolean {
   if (kindOf(describing) === kindOf(head)) return (describing.group === 'eggs') === (head.group === 'eggs');
+  if (isKind(describing, 'filled') && /^(tortilla|bun)/.test(head.key)) return true;
   if (isKind(describing, 'filled', 'dish', 'bread'))
     return isKind(head, 'filled', 'dish', 'treat', 'seasoning', 'fat', 'cereal');
   return !(describing.group === 'eggs' && isKind(head, 'bread'));
@@ -44,11 +45,15 @@ export function areOneFood(
   if (first.role === 'own' || second.role === 'own' || between.some((token) => is(token, 'determiner')))
     return false;
   const [describing, head] = language.headFirst ? [second, first] : [first, second];
-  if (describing.isIngredient || head.isIngredient) return true;
+  const isFlavour = between.some((token) => is(token, 'trait') && token.trait === 'flavoured');
+  if (describing.isIngredient || head.isIngredient || isFlavour) return true;
   const script = second.atoms[0]?.script;
   const isSpaced = [...between, second].some((token) => token.atoms[0]?.afterSpace);
   if (script === 'latin' && language.locale === 'en') return usuallyDescribes(describing.listed, head.listed);
-  if (script !== 'latin' && between.some((token) => !is(token, 'trait'))) return false;
+  const others = between.filter((token) => !is(token, 'trait')).flatMap((token) => token.atoms);
+  const isPartOfName =
+    others.length === 1 && others[0]?.script === 'han' && isKind(head.listed, 'treat', 'dish', 'filled');
+  if (script !== 'latin' && others.length > 0 && !isPartOfName) return false;
   if (!isSpaced)
     return (
       !isKind(describing.listed, 'dish', 'filled', 'starch') ||

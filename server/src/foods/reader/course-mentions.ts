@@ -1,6 +1,7 @@
 import { isMeasured } from '@tracker/core/foods/food-items';
 
 import { baseKeyOf, type CatalogueFood } from '../catalogue';
+import { isAlreadyIn } from '../dish-parts';
 import { isKind } from '../food-kinds';
 import type { Amount, FoodMention } from '../mention';
 import { amountOf, statedOf } from './amounts';
@@ -24,12 +25,25 @@ function wordsOf({ tokens, later }: FoodPhrase): Token[] {
   return [...tokens, ...later];
 }
 
-/** "A whole pizza" is all of it, where "whole milk" is a kind. */
+/** Some words give an amount only for some foods: "a whole pizza", "a yogurt cup", "a thick slice". */
 function amountFor(tokens: readonly Token[], listed: CatalogueFood | undefined): Amount | null {
   const amount = amountOf(tokens);
-  const saysWhole = only(tokens, 'trait').some(({ trait }) => trait === 'whole');
-  const isAllOfIt = saysWhole && !amount?.unit && listed?.units.whole !== undefined;
-  return isAllOfIt ? { quantity: amount?.quantity ?? 1, unit: 'whole' } : amount;
+  const unmet = only(tokens, 'trait')
+    .map(({ trait }) => trait)
+    .filter((trait) => !listed?.traits?.includes(trait));
+  if (!amount?.unit && unmet.includes('whole') && listed?.units.whole !== undefined) {
+    return { quantity: amount?.quantity ?? 1, unit: 'whole' };
+  }
+  if (!amount) return null;
+  const isContainer = tokens.some(
+    (token, at) => is(token, 'unit') && token.unit === 'cup' && is(tokens[at - 1], 'food'),
+  );
+  if (isContainer && listed?.units.pot !== undefined) return { ...amount, unit: 'pot' };
+  const size = unmet.includes('thick') ? 'large' : unmet.includes('thin') ? 'small' : undefined;
+  if (!size || isKind(listed, 'filled')) return amount;
+  return amount.unit === 'slice' || amount.unit === null
+    ? { ...amount, unit: amount.unit ?? 'piece', size }
+    : amount;
 }
 
 function mentionsOf(
@@ -48,10 +62,10 @@ function mentionsOf(
   const main: FoodMention = { ...rest, food: { kind: 'catalogue', key: choice.listed.key } };
   if (stated || role === 'without') return [main];
   const bare = { amount: null, stated: null };
-  const extras = choice.extras.map(({ token, role: extraRole }): FoodMention => {
+  const extras = choice.extras.map(({ listed, token, role: extraRole }): FoodMention => {
     return {
       ...bare,
-      food: { kind: 'catalogue', key: token.listed.key },
+      food: { kind: 'catalogue', key: listed.key },
       said: textOf([token], text),
       role: extraRole,
     };
@@ -63,17 +77,18 @@ function mentionsOf(
   return [main, ...extras, ...unplaced];
 }
 
-/** "On rye" and "in a bun" say what a sandwich is made of, and "in syrup" how fruit was canned. */
+/** "On rye" says what a sandwich is made of, "with olives" what is on a pizza, "in syrup" how fruit was canned. */
 function onlyDescribes({ phrase, role }: CoursePart, dish: CatalogueFood, source: Source): boolean {
   const food = headFood(phrase, source.lexicon.language);
   if (role === 'without' || !food) return false;
+  if (dish.group === 'sandwiches' && food.key.endsWith('patty')) return true;
   if (isKind(dish, 'filled') && dish.group !== 'soups' && isKind(food, 'bread', 'starch')) {
     const isCounted = wordsOf(phrase).some((token) => is(token, 'number'));
-    return (
-      !isCounted && (phrase.joiner === 'on' || role === 'ingredient' || /^(tortilla|bun)/.test(food.key))
-    );
+    if (!isCounted && (phrase.joiner === 'on' || role === 'ingredient' || /^(tortilla|bun)/.test(food.key)))
+      return true;
   }
-  return isBare(phrase) && role === 'ingredient' && (food.key === 'water' || isKind(dish, 'fruit'));
+  if (!isBare(phrase)) return false;
+  return food.key === 'water' || (role === 'ingredient' && isKind(dish, 'fruit')) || isAlreadyIn(dish, food);
 }
 
 /** A dish whose parts all have amounts is those parts: "a sandwich of 60 g bread and 30 g ham". */

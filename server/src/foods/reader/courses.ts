@@ -1,4 +1,5 @@
 import { baseKeyOf, type CatalogueFood } from '../catalogue';
+import { isAlreadyIn } from '../dish-parts';
 import { isKind } from '../food-kinds';
 import type { FoodMention } from '../mention';
 import type { FoodPhrase } from './gather-phrases';
@@ -37,19 +38,26 @@ function roleOf(phrase: FoodPhrase, course: Course | undefined, language: Langua
   if (lastRole === 'without' && (joiner === 'or' || (joiner === 'and' && isTopping(food) && isBare(phrase))))
     return 'without';
   if (!course?.main || (course.main.sentence !== phrase.sentence && !isTopping(food))) return 'main';
+  const dish = headFood(course.main, language);
+  if (joiner === 'cookedIn' && isKind(dish, 'fruit')) return 'ingredient';
   const isServedApart =
-    isKind(food, 'filled', 'dish') ||
+    (isKind(food, 'filled', 'dish') && !(dish && food && isAlreadyIn(dish, food))) ||
     only(tokens, 'unit').some(({ unit }) => ['glass', 'mug', 'bottle', 'can', 'carton'].includes(unit)) ||
     (isKind(food, 'drink') && !isTopping(food) && food?.key !== 'water');
   if (isServedApart) return 'main';
-  if (joiner === 'cookedIn' || joiner === 'madeOf') return 'ingredient';
+  const isCookingFat =
+    joiner === 'with' &&
+    isKind(food, 'fat') &&
+    (isKind(dish, 'protein', 'vegetable') || dish?.group === 'eggs');
+  if (joiner === 'cookedIn' || joiner === 'madeOf' || (isCookingFat && isBare(phrase))) return 'ingredient';
   if (joiner === 'with' || joiner === 'on')
     return food?.key === 'water' && !isBare(phrase) ? 'main' : 'addition';
   const hasOwnArticle = tokens.some((token) => is(token, 'article'));
   if (joiner === 'and' && lastRole && lastRole !== 'without' && !hasOwnArticle)
     return isBare(phrase) ? lastRole : 'addition';
-  const isInDrink = isKind(headFood(course.main, language), 'drink', 'cereal') && isKind(food, 'seasoning');
-  return isInDrink ||
+  const isSeasoning =
+    isKind(food, 'seasoning', 'fat') && (joiner === 'and' || isKind(dish, 'drink', 'cereal'));
+  return (isSeasoning && isBare(phrase)) ||
     (joiner === 'comma' && lastRole === 'addition' && isTopping(food) && !isKind(food, 'drink'))
     ? 'addition'
     : 'main';
@@ -71,11 +79,26 @@ function leadingParts(
     : undefined;
 }
 
+function isAlternative(phrase: FoodPhrase, course: Course, language: Language): boolean {
+  const other = course.parts.at(-1)?.phrase ?? course.main;
+  const group = headFood(phrase, language)?.group;
+  return other?.closers[0] === 'or' && group !== undefined && group === headFood(other, language)?.group;
+}
+
 export function coursesOf(phrases: readonly FoodPhrase[], language: Language): Course[] {
   const courses: Course[] = [];
   for (const phrase of phrases) {
     const course = courses.at(-1);
     const role = roleOf(phrase, course, language);
+    // "Butter or margarine" is one of them.
+    if (
+      phrase.joiner === 'or' &&
+      role !== 'without' &&
+      course &&
+      isBare(phrase) &&
+      isAlternative(phrase, course, language)
+    )
+      continue;
     const leading = role === 'without' ? undefined : leadingParts(course, phrase, language);
     if (leading) courses[courses.length - 1] = { main: phrase, parts: leading };
     else if (role === 'main') courses.push({ main: phrase, parts: [] });

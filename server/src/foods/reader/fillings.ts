@@ -15,14 +15,29 @@ function takesFillings(token: Token | undefined): boolean {
   return is(token, 'food') && (isKind(token.listed, 'filled') || /pasta|salad|chips/.test(token.listed.key));
 }
 
+/** "Two turkey, | ham and cheese sandwiches": the count belongs to the plural at the end. */
+function isCountedInPlural(first: FoodPhrase, head: Token): boolean {
+  return (
+    is(first.tokens[0], 'number', 'article') &&
+    !first.tokens.some((token) => is(token, 'unit')) &&
+    takesFillings(head)
+  );
+}
+
 /** "Beef and | cheese burrito": the second phrase already describes its dish, and the first adds to that. */
 function describesNext(first: FoodPhrase, second: FoodPhrase, isListOpen: boolean): boolean {
   const [filling, dish] = [only(first.tokens, 'food'), only(second.tokens, 'food')];
   const head = dish.at(-1);
   const isDescribed =
     dish.length > 1 || (head !== undefined && head.atoms.length > 1 && head.atoms[0]?.script === 'latin');
-  const isJoined = second.joiner === 'and' || (second.joiner === 'comma' && isListOpen);
-  const isWeighed = first.tokens.some((token) => is(token, 'unit')) && !isKind(head?.listed, 'filled');
+  const isJoined =
+    second.joiner === 'and' ||
+    (second.joiner === 'comma' &&
+      (isListOpen ||
+        (dish.length === 1 &&
+          head?.atoms.some((atom) => atom.text === 'and') === true &&
+          isCountedInPlural(first, head))));
+  const isWeighed = first.tokens.some((token) => is(token, 'unit')) && head?.group === 'salads';
   const endsInFood =
     is(first.tokens.at(-1), 'food') && first.later.length === 0 && is(second.tokens[0], 'food');
   const isPlural = first.tokens.at(-1)?.atoms.at(-1)?.text.endsWith('s') ?? false;

@@ -93,9 +93,13 @@ export class Lexicon {
     return ['and', 'with', 'on', 'cookedIn', 'link', 'determiner'].includes(this.roleOf(atom) ?? '');
   }
 
+  /** Where the "with" or "in" of a name stands, or -1. */
+  partsAt(atoms: readonly Atom[]): number {
+    return atoms.findIndex((atom) => ['with', 'on', 'cookedIn'].includes(this.roleOf(atom) ?? ''));
+  }
+
   /** The word that says what kind of thing a name is: "pie" in "apple pie with cream". */
-  headWord(atoms: readonly Atom[]): string {
-    const partsAt = atoms.findIndex((atom) => ['with', 'on', 'cookedIn'].includes(this.roleOf(atom) ?? ''));
+  headWord(atoms: readonly Atom[], partsAt = this.partsAt(atoms)): string {
     const head = this.language.headFirst ? atoms[0] : atoms[(partsAt > 0 ? partsAt : atoms.length) - 1];
     return head ? this.stemOf(head) : '';
   }
@@ -105,11 +109,14 @@ export class Lexicon {
   }
 
   addLongName(atoms: readonly Atom[], listed: CatalogueFood): void {
-    const hasJoiner = atoms.some((atom) => ['with', 'on', 'cookedIn'].includes(this.roleOf(atom) ?? ''));
-    const head = this.headWord(atoms);
-    const names = this.longNames.get(head) ?? [];
-    names.push({ listed, words: this.contentWords(atoms), hasJoiner });
-    this.longNames.set(head, names);
+    const file = (head: string, hasJoiner: boolean): void => {
+      const names = this.longNames.get(head) ?? [];
+      names.push({ listed, words: this.contentWords(atoms), hasJoiner });
+      this.longNames.set(head, names);
+    };
+    file(this.headWord(atoms), this.partsAt(atoms) > 0);
+    // "Macaroni and cheese" is also macaroni with cheese.
+    if (atoms.length === 3 && this.roleOf(atoms[1]) === 'and') file(this.headWord(atoms, 1), true);
   }
 }
 

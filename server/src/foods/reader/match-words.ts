@@ -11,10 +11,13 @@ export interface Match {
 }
 
 interface Path {
-  score: number;
+  cost: number;
   length: number;
   senses: readonly Sense[];
 }
+
+const WORD_COST = 10;
+const UNKNOWN_COST = 16;
 
 function mayContinue(first: Atom, next: Atom): boolean {
   if (!next.afterSpace || !isCjk(next.script)) return true;
@@ -22,11 +25,10 @@ function mayContinue(first: Atom, next: Atom): boolean {
   return next.script === 'hangul' && (first.afterSpace || first.start === 0);
 }
 
-/** Longer matches win. "Coffee with milk" gives way to "milk chocolate" or "oat milk" beside it. */
-function scoreOf(atoms: readonly Atom[], from: number, length: number, lexicon: Lexicon): number {
-  const span = atoms.slice(from, from + length);
-  const words = length > 2 && span[0]?.script === 'latin' ? lexicon.contentWords(span).length : length;
-  return Math.max(1, words) ** 2 + (length - words) * 1.25;
+/** On a tie, "coffee with milk" gives way to the "milk chocolate" or "oat milk" beside it. */
+function costOf(span: readonly Atom[], lexicon: Lexicon): number {
+  const hasJoiningWord = span.length > 2 && lexicon.partsAt(span) > 0;
+  return WORD_COST + (hasJoiningWord && span[0]?.script === 'latin' ? 1 : 0);
 }
 
 function bestPathFrom(
@@ -35,9 +37,13 @@ function bestPathFrom(
   lexicons: readonly Lexicon[],
   paths: Path[],
 ): Path {
-  const after = (length: number): number => paths[from + length]?.score ?? 0;
+  const after = (length: number): number => paths[from + length]?.cost ?? 0;
   const first = atoms[from];
-  let best: Path = { score: after(1), length: 1, senses: [] };
+  let best: Path = {
+    cost: after(1) + (first?.script === 'digits' ? WORD_COST : UNKNOWN_COST),
+    length: 1,
+    senses: [],
+  };
   for (const lexicon of lexicons) {
     let key = '';
     for (let length = 1, atom = first; first && atom; atom = atoms[from + length++]) {
@@ -45,10 +51,10 @@ function bestPathFrom(
       key = lexicon.extendKey(key, atom);
       const senses = lexicon.sensesOf(key);
       if (!senses) continue;
-      const score = scoreOf(atoms, from, length, lexicon) + after(length);
+      const cost = costOf(atoms.slice(from, from + length), lexicon) + after(length);
       // On a tie the name nearer the head of the phrase stays whole.
       const winsTie = lexicon.language.headFirst && length > best.length;
-      if (score > best.score || (score === best.score && winsTie)) best = { score, length, senses };
+      if (cost < best.cost || (cost === best.cost && winsTie)) best = { cost, length, senses };
     }
   }
   return best;
@@ -60,7 +66,10 @@ function meaningsAsTyped(senses: readonly Sense[], atoms: Atom[]): Meaning[] {
   const singular = written.replace(/s$/, '');
   const exact = senses.filter((sense) => sense.written === written);
   const inflected = senses.filter((sense) => sense.written.replace(/s$/, '') === singular);
-  return ([exact, inflected].find((some) => some.length > 0) ?? senses).map((sense) => sense.meaning);
+  const closest = [exact, inflected].find((some) => some.length > 0) ?? senses;
+  const isKept = (sense: Sense): boolean =>
+    closest.includes(sense) || (sense.meaning.role === 'unit' && inflected.includes(sense));
+  return senses.filter(isKept).map((sense) => sense.meaning);
 }
 
 function digitMeanings({ text }: Atom, lexicon: Lexicon): Meaning[] {
@@ -68,7 +77,7 @@ function digitMeanings({ text }: Atom, lexicon: Lexicon): Meaning[] {
   return [value === null ? { role: 'stop' } : { role: 'number', value }];
 }
 
-/** Cuts a message into the longest names and words that the lexicons know, the first lexicon winning a tie. */
+/** Cuts a message into the fewest names and words that the lexicons know, the first lexicon winning a tie. */
 export function matchWords(atoms: readonly Atom[], lexicons: readonly [Lexicon, ...Lexicon[]]): Match[] {
   const paths = new Array<Path>(atoms.length);
   for (let from = atoms.length - 1; from >= 0; from--)

@@ -64,7 +64,7 @@ function cutsOf({ tokens, joiner, closers }: Phrase, language: Language): number
     (language.amountsFollow || tokens.slice(lastPlace).some((token) => is(token, 'number')));
   const foods = only(tokens, 'food');
   const isBareList =
-    foods.length >= 3 && foods.every((token) => isPlain(token.listed)) && !language.headFirst;
+    foods.length >= 3 && foods.every((token) => isPlain(token.listed)) && !tokens.some(isCounting);
   const cuts: number[] = [];
   let name: number | undefined;
   places.forEach((place, index) => {

@@ -52,10 +52,10 @@ function wordsLike(typed: string, lexicon: Lexicon): string[] {
 
 function respelled(typed: string, lexicon: Lexicon): string[] | undefined {
   const { language, vocabulary } = lexicon;
-  const singular = typed.replace(/s$/, '');
+  const singular = typed.endsWith('s') ? lexicon.stemOf({ plain: typed, script: 'latin' }) : typed;
   const word = wordsLike(typed, lexicon).find(
     (known) =>
-      Math.abs(known.length - typed.length) <= 2 &&
+      Math.abs(known.length - typed.length) <= 3 &&
       (isSlip(typed, known) ||
         (singular !== typed && singular.length >= SHORTEST_CORRECTED && isSlip(singular, known))),
   );

@@ -43,7 +43,8 @@ function leastRarity(
     around.precedesFood && ['and', 'with', 'comma'].includes(closers[0] ?? '') && joiner !== 'stop';
   if (verbs.includes('have')) return opensList ? 'known' : 'strange';
   if (isListed && around.precedesFood && tokens.length === 1) return 'known';
-  return isListed || opensList || around.isWholeMessage ? 'strange' : null;
+  const hasNumber = is(tokens[0], 'number') && joiner !== 'stop';
+  return isListed || opensList || hasNumber || around.isWholeMessage ? 'strange' : null;
 }
 
 /** Whether a phrase with no known food names one all the same, judged by its place and its words. */

@@ -100,7 +100,6 @@ export const FRENCH: Language = {
     clove: 'gousse',
     wedge: 'quartier',
     square: 'carré, carreau',
-    pat: 'noix, noisette',
     splash: 'nuage, trait, goutte, gorgée',
   },
   multiples: [

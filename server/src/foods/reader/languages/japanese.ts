@@ -72,7 +72,7 @@ export const JAPANESE: Language = {
     packet: 'パック, 包',
     scoop: 'スクープ',
     handful: 'つかみ, 掴み, 握り',
-    serving: '杯, 人前, 人分, 食, 食分, 束, 把',
+    serving: '杯, 人前, 人分, 食, 食分',
     skewer: '串',
     whole: '丁, ホール, 丸ごと, 斤',
     bite: '口',
@@ -82,6 +82,7 @@ export const JAPANESE: Language = {
     [200, 'ml', 'カップ'],
     [1, 'small', '小鉢(|に|で), 小皿(|に|で)'],
     [0.5, 'serving', '少し, 少々, ちょっと, 少量'],
+    [0.6, 'serving', '束, 把'],
     [2.2, 'bowl', '合'],
   ],
   sizes: {
