@@ -97,6 +97,8 @@ export function ingredientGrams({ listed: host, amount }: Served, ingredient: Ca
     const isCounted = host.traits?.includes('withFat') || host.per100g.fatG > RICH_FAT_G;
     return isCounted ? 0 : grams * COOKING_FAT_SHARE;
   }
+  // A porridge "made from maize flour" is that flour.
+  if (isKind(host, 'starch') && isKind(ingredient, 'starch')) return 0;
   if (isKind(ingredient, 'cheese')) return grams * CHEESE_SHARE;
   if (!isKind(ingredient, 'seasoning')) return grams * MIXED_IN_SHARE;
   const isSauce = /sauce$|gravy|mole/.test(ingredient.key) && ingredient.per100g.kcal < THIN_SAUCE_KCAL;

@@ -33,11 +33,13 @@ const SMALL_AMOUNT_GRAMS: Partial<Record<Unit, number>> = {
   leaf: 8,
 };
 const SIZE_FACTORS: Record<Size, number> = { mini: 0.45, small: 0.72, medium: 1, large: 1.35 };
+// A pizza's listed sizes are one slice of a pizza of that size, but for the personal one.
+const PIZZA_SLICES: Record<Size, number> = { mini: 1, small: 6, medium: 8, large: 8 };
 const PIECES: HouseholdUnit[] = ['piece', 'medium', 'bar', 'stick', 'skewer', 'fillet'];
 
 /** What stands in for a unit that a food does not list. Failing these, it is one portion. */
 const STAND_INS: Partial<Record<HouseholdUnit, HouseholdUnit[]>> = {
-  piece: ['slice', 'square', 'wedge', ...PIECES],
+  piece: ['slice', 'square', 'wedge', ...PIECES, 'pot', 'can', 'carton', 'bottle'],
   slice: ['wedge', 'piece', 'square'],
   wedge: ['slice', 'piece'],
   square: ['piece'],
@@ -60,6 +62,10 @@ const MAX_PIECE_RATIO = 1.75;
 
 function isSize(unit: Unit | null): unit is Size {
   return unit !== null && unit in SIZE_FACTORS;
+}
+
+function isPizza(food: CatalogueFood): boolean {
+  return food.key.startsWith('pizza') && food.units.slice !== undefined;
 }
 
 function baseOf(food: CatalogueFood): CatalogueFood {
@@ -115,10 +121,11 @@ function gramsOfOne(food: CatalogueFood, locale: Locale): number | undefined {
 function gramsOfSizedUnit(unit: HouseholdUnit, size: Size, food: CatalogueFood, plain: number): number {
   const { small, medium, large } = food.units;
   const isServedIn =
-    ['cup', 'glass', 'mug', 'serving'].includes(unit) && isKind(food, 'drink') && unit !== 'glass';
+    unit === 'glass' ? food.group === 'coffee-tea' : ['cup', 'mug'].includes(unit) && isKind(food, 'drink');
   const isBag = unit === 'bag' || unit === 'packet';
   const isInRange = plain >= (small ?? medium ?? Infinity) && plain <= (large ?? medium ?? 0);
-  const isNatural = isServedIn || isBag || unit === 'serving' || (isInRange && !(unit in MILLILITRES));
+  const isNatural =
+    isServedIn || isBag || isPizza(food) || unit === 'serving' || (isInRange && !(unit in MILLILITRES));
   // A single-serving box is the smallest there is, and it holds a portion.
   if (unit === 'carton' && size !== 'large') return plain;
   return (isNatural ? food.units[size] : undefined) ?? plain * SIZE_FACTORS[size];
@@ -138,10 +145,12 @@ function gramsOfUnit(
   const portion = ownPortion ?? typical;
   if (unit === null) {
     // Half a pizza is half of the whole, where two pancakes are two pieces.
-    const whole = quantity < 1 || listed.key.startsWith('pizza') ? listed.units.whole : undefined;
+    const whole = quantity < 1 || isPizza(listed) ? listed.units.whole : undefined;
     const one = whole ?? gramsOfOne(listed, locale);
     return one === undefined || (one === typical && portion < one * MAX_PIECE_RATIO) ? portion : one;
   }
+  const slice = isSize(unit) && isPizza(listed) ? listed.units[unit] : undefined;
+  if (slice && isSize(unit)) return slice * PIZZA_SLICES[unit];
   const plain = (unit === 'serving' ? undefined : gramsOfHouseholdUnit(unit, listed, locale)) ?? portion;
   return size ? gramsOfSizedUnit(unit, size, listed, plain) : plain;
 }
@@ -154,7 +163,7 @@ export function weigh(amount: Amount | null, weights: Weights): ItemAmount {
   const unit = given.unit === 'oz' && isKind(weights.listed, 'drink') ? 'floz' : given.unit;
   return {
     quantity: given.quantity,
-    unit: unit ?? (isCounted ? 'piece' : 'serving'),
+    unit: unit ?? (each === weights.listed?.units.whole ? 'whole' : isCounted ? 'piece' : 'serving'),
     grams: each === null ? null : each * given.quantity,
   };
 }

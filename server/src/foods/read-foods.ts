@@ -3,55 +3,20 @@ import type { Locale } from '@tracker/core/records/vocabulary';
 import { normaliseDigits } from '@tracker/core/text/numbers';
 
 import type { FoodMention } from './mention';
+import { readInContext, withoutRepeats } from './reader/context';
 import { courseMentions, type Source } from './reader/course-mentions';
-import { coursesOf, isBare, type Course } from './reader/courses';
+import { coursesOf, type Course } from './reader/courses';
 import { joinDescriptions } from './reader/descriptions';
 import { joinFillings } from './reader/fillings';
 import { foldNumbers } from './reader/fold-numbers';
 import { gatherPhrases, type FoodPhrase } from './reader/gather-phrases';
 import { phrasesOf } from './reader/phrases';
 import { shareFigure } from './reader/shared-figure';
-import { is, only, textOf } from './reader/token';
+import { textOf } from './reader/token';
 import { tokenise } from './reader/tokenise';
-import { baseKeyOf } from './catalogue';
 
 function phrasesIn({ main, parts }: Course): FoodPhrase[] {
   return [...(main ? [main] : []), ...parts.map((part) => part.phrase)];
-}
-
-/** "A pizza ... the pizza was great" names one pizza. An amount given the second time is kept. */
-function withoutRepeats(phrases: readonly FoodPhrase[]): FoodPhrase[] {
-  const earlier = new Map<string, FoodPhrase>();
-  return phrases.filter((phrase) => {
-    const [food, ...others] = only(phrase.tokens, 'food');
-    if (!food) return true;
-    const word = food.atoms.at(-1)?.plain ?? '';
-    const first =
-      earlier.get(baseKeyOf(food.listed)) ?? (food.atoms.length === 1 ? earlier.get(word) : undefined);
-    const pointsBack = phrase.tokens.some((token) => is(token, 'determiner')) && others.length === 0;
-    const isSpelledOut =
-      first !== undefined &&
-      first.joiner !== 'with' &&
-      !first.tokens.some((token) => is(token, 'article')) &&
-      isBare(first) &&
-      !isBare(phrase) &&
-      first.closers.includes('stop');
-    if (
-      first &&
-      (pointsBack || isSpelledOut) &&
-      phrase.joiner !== 'without' &&
-      (isBare(phrase) || isBare(first))
-    ) {
-      first.later.push(
-        ...only([...phrase.tokens, ...phrase.later], 'number', 'unit', 'size', 'figure', 'trait'),
-      );
-      return false;
-    }
-    for (const named of [food, ...others]) {
-      earlier.set(baseKeyOf(named.listed), phrase).set(named.atoms.at(-1)?.plain ?? '', phrase);
-    }
-    return true;
-  });
 }
 
 function mentionsOf(courses: readonly Course[], source: Source, locale: Locale): FoodMention[] {
@@ -82,6 +47,9 @@ export function readFoods(typed: string, locale: Locale, ownFoods: readonly Food
     language,
     text,
   );
-  const courses = coursesOf(withoutRepeats(joinFillings(phrases, language)), language);
+  const courses = coursesOf(
+    readInContext(withoutRepeats(joinFillings(phrases, language)), language),
+    language,
+  );
   return mentionsOf(courses, { text, lexicon }, locale);
 }

@@ -72,8 +72,7 @@ export function amountOf(tokens: readonly Token[]): Amount | null {
     ) ??
     units.find(({ unit }) => !VAGUE_UNITS.includes(unit)) ??
     units[0];
-  const sizes = only(tokens, 'size');
-  const size = sizes[0]?.size;
+  const size = only(tokens, 'size')[0]?.size;
   const [count, ...others] = quantities.filter(({ value }) => value !== undefined);
   if (!count && !named && !size)
     return tokens.some((token) => is(token, 'article')) ? { quantity: 1, unit: null } : null;
@@ -83,11 +82,7 @@ export function amountOf(tokens: readonly Token[]): Amount | null {
   ]);
   if (!named)
     return { quantity, unit: size ?? (quantity >= LEAST_BARE_GRAMS && count?.followsFood ? 'g' : null) };
-  // In "a slice of a large pizza" the size is the pizza's.
-  const isUnitsSize =
-    sizes[0] &&
-    !tokens.slice(0, tokens.indexOf(sizes[0])).some((token) => token === named && named.unit === 'slice');
-  return { quantity: quantity * named.times, unit: named.unit, ...(size && isUnitsSize && { size }) };
+  return { quantity: quantity * named.times, unit: named.unit, ...(size && { size }) };
 }
 
 export function statedOf(tokens: readonly Token[]): StatedNumbers | null {

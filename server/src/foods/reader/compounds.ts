@@ -9,10 +9,14 @@ const GENERAL_KEYS = new Set([
   ...['beans', 'nuts', 'seeds', 'cereal', 'bread', 'pasta', 'noodles', 'sauce', 'salad-dressing', 'spices'],
   ...['soft-drink', 'juice', 'beer', 'wine', 'cocktail', 'coffee', 'tea', 'candy', 'cookie', 'crackers'],
   ...['sandwich', 'soup', 'sausage', 'oil', 'sweetener', 'mushrooms', 'hamburger', 'pastry'],
+  ...['ham', 'pork', 'dip', 'zucchini', 'cake', 'pudding', 'stew', 'salad', 'yogurt'],
+  ,
 ]);
 
 export function givesWayTo(head: CatalogueFood, other: CatalogueFood): boolean {
-  return GENERAL_KEYS.has(head.key) && head.group === other.group && kindOf(head) === kindOf(other);
+  if (!GENERAL_KEYS.has(head.key)) return false;
+  const isNamedDish = isKind(head, 'filled', 'dish') && other.group.startsWith('dishes');
+  return isNamedDish || (head.group === other.group && kindOf(head) === kindOf(other));
 }
 
 export function isPlain(food: CatalogueFood): boolean {

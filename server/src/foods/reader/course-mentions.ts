@@ -25,6 +25,10 @@ function wordsOf({ tokens, later }: FoodPhrase): Token[] {
   return [...tokens, ...later];
 }
 
+function isOmelette(food: CatalogueFood | undefined): boolean {
+  return food?.group === 'eggs' && isKind(food, 'filled');
+}
+
 /** Some words give an amount only for some foods: "a whole pizza", "a yogurt cup", "a thick slice". */
 function amountFor(tokens: readonly Token[], listed: CatalogueFood | undefined): Amount | null {
   const amount = amountOf(tokens);
@@ -35,6 +39,10 @@ function amountFor(tokens: readonly Token[], listed: CatalogueFood | undefined):
     return { quantity: amount?.quantity ?? 1, unit: 'whole' };
   }
   if (!amount) return null;
+  const countsEggs =
+    amount.unit === null &&
+    tokens.some((token, at) => is(tokens[at - 1], 'number') && token.atoms[0]?.text === 'egg');
+  if (countsEggs && isOmelette(listed)) return { quantity: amount.quantity * COOKED_EGG_GRAMS, unit: 'g' };
   const isContainer = tokens.some(
     (token, at) => is(token, 'unit') && token.unit === 'cup' && is(tokens[at - 1], 'food'),
   );
@@ -110,9 +118,7 @@ function isSpelledOut(
 function eggsIn(dish: CatalogueFood, parts: readonly CoursePart[], source: Source): CoursePart | undefined {
   return parts.find(({ phrase }) => {
     const food = headFood(phrase, source.lexicon.language);
-    return (
-      dish.group === 'eggs' && isKind(dish, 'filled') && food && baseKeyOf(food) === 'egg' && !isBare(phrase)
-    );
+    return isOmelette(dish) && food && baseKeyOf(food) === 'egg' && !isBare(phrase);
   });
 }
 

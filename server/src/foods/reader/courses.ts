@@ -52,8 +52,17 @@ function roleOf(phrase: FoodPhrase, course: Course | undefined, language: Langua
   if (joiner === 'cookedIn' || joiner === 'madeOf' || (isCookingFat && isBare(phrase))) return 'ingredient';
   if (joiner === 'with' || joiner === 'on')
     return food?.key === 'water' && !isBare(phrase) ? 'main' : 'addition';
-  const hasOwnArticle = tokens.some((token) => is(token, 'article'));
-  if (joiner === 'and' && lastRole && lastRole !== 'without' && !hasOwnArticle)
+  const hasOwnArticle =
+    tokens.some((token) => is(token, 'article')) && !tokens.some((token) => is(token, 'unit'));
+  const listsFillings =
+    (isKind(dish, 'filled') || dish?.group === 'salads') &&
+    isKind(food, 'protein', 'cheese', 'vegetable', 'seasoning', 'fat');
+  if (
+    (joiner === 'and' || (joiner === 'comma' && listsFillings)) &&
+    lastRole &&
+    lastRole !== 'without' &&
+    !hasOwnArticle
+  )
     return isBare(phrase) ? lastRole : 'addition';
   const isSeasoning =
     isKind(food, 'seasoning', 'fat') && (joiner === 'and' || isKind(dish, 'drink', 'cereal'));

@@ -37,7 +37,7 @@ function describesNext(first: FoodPhrase, second: FoodPhrase, isListOpen: boolea
         (dish.length === 1 &&
           head?.atoms.some((atom) => atom.text === 'and') === true &&
           isCountedInPlural(first, head))));
-  const isWeighed = first.tokens.some((token) => is(token, 'unit')) && head?.group === 'salads';
+  const isWeighed = first.tokens.some((token) => is(token, 'unit')) && head?.listed.group === 'salads';
   const endsInFood =
     is(first.tokens.at(-1), 'food') && first.later.length === 0 && is(second.tokens[0], 'food');
   const isPlural = first.tokens.at(-1)?.atoms.at(-1)?.text.endsWith('s') ?? false;

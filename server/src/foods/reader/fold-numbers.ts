@@ -46,7 +46,7 @@ function foldAndAHalf(tokens: readonly Token[], at: number): Fold {
   const belongsBefore =
     is(before, 'number', 'article') ||
     (is(before, 'unit') && (endsPhrase || length === 3 || is(after, 'link'))) ||
-    (isName(before) && endsPhrase);
+    (isName(before) && endsPhrase && (length === 2 || fraction.atoms[0]?.text === 'half'));
   return belongsBefore ? [{ role: 'number', value: fraction.value, adds: true }, length] : undefined;
 }
 

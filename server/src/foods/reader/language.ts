@@ -67,6 +67,8 @@ export interface Language {
   multiples: [number, Unit, WordList][];
   sizes: Record<Size, WordList>;
   traits: Partial<Record<Trait, WordList>>;
+  /** Words that mean another food, by its key, after meat or fish: "steak and chips". */
+  besideMainCourse?: Record<string, string>;
   /** Adjectives that add a food, by its key: "buttered". */
   ingredients: Record<string, WordList>;
 }

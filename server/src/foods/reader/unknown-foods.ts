@@ -33,7 +33,10 @@ function leastRarity(
   const isListed = around.followsFood && ['and', 'with', 'comma'].includes(joiner);
   if (isCjkText) {
     const endsThere = closers.length === 0 || closers[0] === 'and' || closers[0] === 'comma';
-    const isInList = isListed && joiner === 'and' && endsThere;
+    const isLoanword = tokens.length === 1 && tokens[0]?.atoms.every((atom) => atom.script === 'katakana');
+    const isInList =
+      (isListed && joiner === 'and' && endsThere) ||
+      (isLoanword && around.precedesFood && closers[0] === 'and');
     return verbs.includes('eat') || isInList || (around.isWholeMessage && tokens.length === 1)
       ? 'known'
       : null;
@@ -41,7 +44,7 @@ function leastRarity(
   if (verbs.includes('eat') || (isListed && (joiner !== 'comma' || isCounted))) return 'known';
   const opensList =
     around.precedesFood && ['and', 'with', 'comma'].includes(closers[0] ?? '') && joiner !== 'stop';
-  if (verbs.includes('have')) return opensList ? 'known' : 'strange';
+  if (verbs.includes('have')) return opensList || tokens.length === 1 ? 'known' : 'strange';
   if (isListed && around.precedesFood && tokens.length === 1) return 'known';
   const hasNumber = is(tokens[0], 'number') && joiner !== 'stop';
   return isListed || opensList || hasNumber || around.isWholeMessage ? 'strange' : null;
@@ -75,8 +78,17 @@ export function namesUnknownFood(
 /** The words of a phrase that name its food, without the amount before or after them. */
 export function nameIn(tokens: readonly Token[], text: string): string {
   const isFood = tokens.some(isName);
+  // Ordinary words are a name only all together: "meal prep box".
+  const isAllOrdinary =
+    !isFood &&
+    tokens.some((token) => is(token, 'unknown')) &&
+    tokens.every(
+      (token) => is(token, 'noise', 'unit') || (is(token, 'unknown') && token.rarity !== 'strange'),
+    );
   const isNaming = (token: Token): boolean =>
-    is(token, 'food', 'own', 'trait') || (is(token, 'unknown') && (!isFood || token.rarity === 'strange'));
+    isAllOrdinary ||
+    is(token, 'food', 'own', 'trait') ||
+    (is(token, 'unknown') && (!isFood || token.rarity === 'strange'));
   const anchor = isFood ? tokens.findIndex(isName) : tokens.findLastIndex((token) => is(token, 'unknown'));
   const isBreak = (token: Token): boolean => is(token, 'number', 'figure', 'article');
   const from = tokens.slice(0, Math.max(0, anchor)).findLastIndex(isBreak) + 1;

@@ -108,7 +108,7 @@ export const SIMPLIFIED_CHINESE: Language = {
     fatFree: '脱脂, 零脂',
     light: '低卡, 低糖, 微糖, 半糖, 少糖',
     diet: '零度, 零卡',
-    unsweetened: '无糖',
+    unsweetened: '无糖, 不加糖, 没加糖, 不放糖',
     sweetened: '全糖, 含糖, 甜',
     decaf: '低因, 无咖啡因',
     iced: '冰',

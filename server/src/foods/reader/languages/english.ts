@@ -152,11 +152,12 @@ export const ENGLISH: Language = {
     [1.5, 'serving', '(lots|lot|loads|plenty) of'],
   ],
   sizes: {
-    mini: 'mini, miniature, tiny, (bite|fun|snack) size(|d), very small, extra small',
-    small: 'small, sm, personal, little, (kid|child)(|s), kiddie, junior, smallish, tall, modest',
-    medium: 'medium, med, grande',
+    mini: 'mini, personal, miniature, tiny, (bite|fun|snack) size(|d), very small, extra small',
+    small:
+      'small, from a small (pie|pizza), sm, little, (kid|child)(|s), kiddie, junior, smallish, tall, modest',
+    medium: 'medium, from a medium (pie|pizza), med, grande',
     large:
-      'large, lg, lrg, big, huge, giant, jumbo, xl, extra large, massive, king size, venti, heaping, heaped',
+      'large, from (a|an extra) large (pie|pizza), lg, lrg, big, huge, giant, jumbo, xl, extra large, massive, king size, venti, heaping, heaped',
   },
   traits: {
     raw: 'raw, uncooked',
@@ -205,11 +206,13 @@ export const ENGLISH: Language = {
     flavoured: 'flavoured, vanilla, sour cream and onion, salt and vinegar, cheese and onion',
     withFat: '(with|with added) fat, fat added, oily',
     noFat: '(no|without|no added|without added|without any) fat, no fat added',
-    fastFood: 'fast food, takeout, takeaway, drive (thru|through), restaurant',
+    fastFood:
+      'fast food, takeout, takeaway, drive (thru|through), restaurant, mcdonalds, burger king, wendys, kfc, taco bell, popeyes',
     homemade: 'homemade, home (made|cooked), from scratch',
     thin: 'thin, thin crust',
     thick: 'thick, thick (crust|cut), deep dish',
     double: 'double',
   },
+  besideMainCourse: { chips: 'fries' },
   ingredients: { butter: 'buttered, buttery', cheese: 'cheesy' },
 };
