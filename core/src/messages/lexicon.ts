@@ -29,7 +29,7 @@ export interface LexiconEntry {
 }
 
 const DIGITS = '(\\d )?\\d/\\d, #([.,]#)?';
-const STOPS = '[,.;:!?\\n、。\\x28\\x29]';
+const STOPS = '[,.;:!?\\n、。]';
 const WORD: Meaning = { kind: 'word' };
 
 function fixed(phrases: Phrases, meaning: Meaning): LexiconEntry {

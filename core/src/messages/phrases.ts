@@ -18,12 +18,17 @@ const SHORTHAND: Record<string, string> = {
   "'": "[' ]?",
 };
 
+/** A phrase's length without what it only looks at. */
+function reach(phrase: string): number {
+  return phrase.replace(/\(\?<?[=!].*?\)/g, '').length;
+}
+
 function listOf(phrases: Phrases): string[] {
   return phrases
     .trim()
     .split(/,\s+/)
     .filter(Boolean)
-    .sort((a, b) => b.length - a.length);
+    .sort((a, b) => reach(b) - reach(a));
 }
 
 /** A list as one group, for use inside another phrase. */

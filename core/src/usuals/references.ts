@@ -43,39 +43,41 @@ function namedReferences(message: Message, usuals: readonly Usual[], accepts: Ac
   return references;
 }
 
-/** The words that a marker describes: "my regular bagel", "el batido de siempre". */
-function wordsMarkedBy(marker: Token, { tokens, language }: Message): Span | null {
+/**
+ * The words that a marker may describe, the longest reading first: "my regular bagel", "el batido de siempre".
+ * Without spaces, what looks like a particle may be a syllable of the name, as the に of おにぎり.
+ */
+function wordsMarkedBy(marker: Token, { tokens, language }: Message): Span[] {
   const [before, after] = tokensAround(tokens, marker);
-  const run = (side: Token[]): Token[] =>
-    takeWhile(side, ({ kind }) => kind === 'word' || kind === 'link').filter(({ kind }) => kind === 'word');
-  const following = run(after);
+  const isInName = ({ kind }: Token): boolean => kind === 'word' || kind === 'link';
+  const isWord = ({ kind }: Token): boolean => kind === 'word';
+  const following = takeWhile(after, isInName).filter(isWord);
   const mayPrecede = marker.kind === 'habit' && MESSAGE_WORDS[language].modifiersGo === 'after';
-  const words = mayPrecede && following.length === 0 ? run(before).reverse() : following;
-  const [first] = words;
-  return first ? { start: first.start, end: words.at(-1)?.end ?? first.end } : null;
+  const words =
+    mayPrecede && following.length === 0 ? takeWhile(before, isInName).filter(isWord).reverse() : following;
+  const [first, last] = [words[0], words.at(-1)];
+  if (!first || !last) return [];
+  const isSyllable = ({ kind, start, end }: Token): boolean =>
+    language === 'ja' && kind !== 'stop' && kind !== 'number' && end - start === 1;
+  const further = takeWhile(after, (token) => isInName(token) || isSyllable(token)).filter(
+    (token) => isWord(token) && token.start > last.start && last.start > marker.start,
+  );
+  return [last, ...further].reverse().map(({ end }) => ({ start: first.start, end }));
 }
 
 function markedReference(marker: Token, message: Message, usuals: readonly Usual[]): Reference | null {
-  const named = wordsMarkedBy(marker, message);
-  if (!named) {
-    if (marker.kind !== 'habit') return null;
-    return {
-      ...surroundingsOf(marker, message),
-      marker: 'habit',
-      by: 'habit',
-      named: marker,
-      savedName: null,
-      usuals: [],
-    };
-  }
-  const surroundings = surroundingsOf(named, message);
-  // "My shake" can be the gym shake, but "my chicken" is not the chicken wrap.
-  const head = MESSAGE_WORDS[message.language].modifiersGo === 'before' ? 'end' : 'start';
-  const isHabit = surroundings.marker === 'habit';
-  const said = message.text.slice(named.start, named.end);
-  const candidates = usualsNamedInPart(said, usuals, isHabit ? undefined : head);
-  if (!isHabit && candidates.length === 0) return null;
-  return { ...surroundings, by: 'part', named, savedName: null, usuals: candidates };
+  const readings = wordsMarkedBy(marker, message).map((named): Reference => {
+    const surroundings = surroundingsOf(named, message);
+    // "My shake" can be the gym shake, but "my chicken" is not the chicken wrap.
+    const head = MESSAGE_WORDS[message.language].modifiersGo === 'before' ? 'end' : 'start';
+    const said = message.text.slice(named.start, named.end);
+    const candidates = usualsNamedInPart(said, usuals, surroundings.marker === 'habit' ? undefined : head);
+    return { ...surroundings, by: 'part', named, savedName: null, usuals: candidates };
+  });
+  const known = readings.find((reading) => reading.usuals.length > 0);
+  if (known || marker.kind !== 'habit') return known ?? null;
+  const unnamed = { marker: 'habit', by: 'habit', named: marker, savedName: null } as const;
+  return readings[0] ?? { ...surroundingsOf(marker, message), ...unnamed, usuals: [] };
 }
 
 type Accepts = (reference: Reference) => boolean;

@@ -2,6 +2,7 @@ import type { Message } from '@tracker/core/messages/message';
 import { countOf } from '@tracker/core/messages/tokens';
 import { UNSAID } from '@tracker/core/messages/when';
 import type { ChatMessage } from '@tracker/core/records/rows';
+import { splitClauses } from '@tracker/core/text/clauses';
 import { nameKeys } from '@tracker/core/usuals/name-matches';
 
 import type { FoodMention } from '../../foods/mention';
@@ -28,14 +29,16 @@ interface Choice {
 
 /** Which of the listed names the message picks: by position, by number, or by the words that set it apart. */
 function pickAmong(names: readonly string[], message: Message, turn: Turn): Choice | null {
-  const { ordinals, last, picking } = TALK_WORDS[message.language].reply;
+  const { correction, reply } = TALK_WORDS[message.language];
+  const { ordinals, last, picking } = reply;
   const ordinalSpans = [...ordinals, last].flatMap((cues) => cues.findAll(message.key));
-  const rest = without(message, [...picking.findAll(message.key), ...ordinalSpans]);
+  const refused = splitClauses(message).filter(({ key }) => correction.swap.test(key));
+  const rest = without(message, [...picking.findAll(message.key), ...ordinalSpans, ...refused]);
   const keys = new Set(nameKeys(rest.text));
   const shared = names.map((name) => nameKeys(name).filter((key) => keys.has(key)).length);
   const best = Math.max(...shared);
   const isNamed =
-    tokensOf(rest, 'word', 'time').length > 0 &&
+    tokensOf(rest, 'word', 'time', 'grammar').length > 0 &&
     best > 0 &&
     shared.indexOf(best) === shared.lastIndexOf(best);
   const foods = foodsIn(rest.text, rest.language, turn).filter(isPlaced);

@@ -3,11 +3,12 @@ import { overlaps } from '@tracker/core/messages/phrases';
 import { splitClauses, type Clause } from '@tracker/core/text/clauses';
 import type { Span } from '@tracker/core/text/cues';
 
+import type { FoodMention } from '../../foods/mention';
 import type { Turn } from '../account-view';
 import type { Reading } from '../reading';
 import { readConcern } from '../safety/read-concern';
 import { parseMessage } from '../wording/grammar';
-import { namesFood, without } from './texts';
+import { foodsIn, isPlaced, without } from './texts';
 import { TALK_WORDS } from './words/all';
 import type { EatingWords } from './words/talk-words';
 
@@ -18,6 +19,8 @@ interface Judged extends Clause {
   verdict: Verdict;
   hasTime: boolean;
   hasNumber: boolean;
+  /** A colon ends it: "tomorrow: eggs and toast". */
+  isHeading: boolean;
 }
 
 export interface Eaten {
@@ -28,6 +31,7 @@ export interface Eaten {
   hasDropped: boolean;
 }
 
+type FoodsOf = (clause: Clause) => FoodMention[];
 type Context = Pick<Reading, 'concern' | 'question'>;
 
 function clausesOf(message: Message, { opening, closing }: EatingWords): Clause[] {
@@ -56,27 +60,42 @@ function counts({ verdict }: Judged): boolean {
   return verdict === 'eaten' || verdict === 'unsaid';
 }
 
+/** A clause with no verb of its own goes on with the list before it: "my son had nuggets, fries and a cola". */
+function continuesList(clause: Judged, previous: Judged, words: EatingWords, foodsOf: FoodsOf): boolean {
+  if (clause.verdict !== 'unsaid' || counts(previous) || words.contrast.test(clause.key)) return false;
+  if (previous.verdict === 'planned' && previous.isHeading) return true;
+  return previous.verdict !== 'skipped' && !clause.hasTime && foodsOf(previous).some(isPlaced);
+}
+
+/** Where the verb comes last, a bare food can be the object of the next clause: "ラーメン、食べたい". */
+function isObjectOf(clause: Judged, previous: Judged, foodsOf: FoodsOf): boolean {
+  if (previous.verdict !== 'unsaid' || previous.hasNumber || clause.hasTime) return false;
+  return !counts(clause) && clause.verdict !== 'asked' && !foodsOf(clause).some(isPlaced);
+}
+
+/** "So I had one", "and I had two slices": eating with no food named is of the food just spoken of. */
+function eatsTheSame(clause: Judged, words: EatingWords, foodsOf: FoodsOf): boolean {
+  const saysSo = words.gaveIn.test(clause.key);
+  if (!saysSo && clause.verdict !== 'eaten') return false;
+  const foods = foodsOf(clause);
+  return !foods.some(isPlaced) && (saysSo || foods.some(({ said, amount }) => !said && amount?.unit));
+}
+
 /** Carries verdicts along lists, and to the foods that a later "but I didn't" or "so I had one" is about. */
-function spreadVerdicts(clauses: Judged[], words: EatingWords, hasFood: (clause: Clause) => boolean): void {
+function spreadVerdicts(clauses: Judged[], words: EatingWords, foodsOf: FoodsOf): void {
   for (const [at, clause] of clauses.entries()) {
     const previous = clauses[at - 1];
     if (!previous) continue;
     const isSameSentence = previous.sentence === clause.sentence;
     if (words.retracted.test(clause.key)) {
-      const meant = clauses.slice(Math.max(0, at - 2), at).findLast(hasFood);
+      const meant = clauses.slice(Math.max(0, at - 2), at).findLast((each) => foodsOf(each).some(isPlaced));
       if (meant) meant.verdict = 'skipped';
       clause.verdict = 'skipped';
-    } else if (!counts(previous) && words.gaveIn.test(clause.key) && !hasFood(clause)) {
-      previous.verdict = 'eaten';
-    } else if (isSameSentence && clause.verdict === 'unsaid' && !words.contrast.test(clause.key)) {
-      const listGoesOn =
-        ['planned', 'others', 'aside', 'asked'].includes(previous.verdict) && !clause.hasTime;
-      if (listGoesOn && hasFood(previous)) clause.verdict = previous.verdict;
-    } else if (isSameSentence && words.verbComesLast && previous.verdict === 'unsaid' && !counts(clause)) {
-      const isItsObject =
-        !previous.hasNumber && !clause.hasTime && clause.verdict !== 'asked' && !hasFood(clause);
-      if (isItsObject) previous.verdict = clause.verdict;
-    }
+    } else if (!counts(previous) && eatsTheSame(clause, words, foodsOf)) previous.verdict = 'eaten';
+    else if (isSameSentence && continuesList(clause, previous, words, foodsOf))
+      clause.verdict = previous.verdict;
+    else if (isSameSentence && words.verbComesLast && isObjectOf(clause, previous, foodsOf))
+      previous.verdict = clause.verdict;
   }
 }
 
@@ -98,9 +117,15 @@ export function eatenPart(message: Message, context: Context, turn: Turn): Eaten
   const clauses = clausesOf(message, words).map((clause): Judged => {
     const kinds = marks.filter((token) => overlaps(token, clause)).map(({ kind }) => kind);
     const verdict = verdictOn(clause, message, words);
-    return { ...clause, verdict, hasTime: kinds.includes('time'), hasNumber: kinds.includes('number') };
+    return {
+      ...clause,
+      verdict,
+      hasTime: kinds.includes('time'),
+      hasNumber: kinds.includes('number'),
+      isHeading: message.key.charAt(clause.end) === ':',
+    };
   });
-  spreadVerdicts(clauses, words, (clause) => namesFood(clause.text, message.language, turn));
+  spreadVerdicts(clauses, words, (clause) => foodsIn(clause.text, message.language, turn));
   dropSubjects(clauses, context, turn);
   const dropped = clauses.filter((clause) => !counts(clause));
   return {

@@ -9,8 +9,8 @@ import { partOfMessage, without } from './texts';
 import { TALK_WORDS } from './words/all';
 import type { CorrectionWords } from './words/talk-words';
 
-export type Cue = keyof CorrectionWords;
-export type Action = 'swap' | 'remove' | 'add' | 'fix';
+type Cue = keyof CorrectionWords;
+type Action = 'swap' | 'remove' | 'add' | 'fix';
 
 /** One thing that a correction asks for. */
 export interface Instruction {
@@ -22,8 +22,8 @@ export interface Instruction {
 }
 
 // In this order, so that "no wait" is not a removal and "delete that" names no item.
-const TAKEN_OUT: readonly Cue[] = ['swap', 'withIt', 'itWas', 'fix', 'erase', 'remove', 'also'];
-const LEFT_IN: readonly Cue[] = ['is', 'more', 'multiple', 'fresh'];
+const TAKEN_OUT: readonly Cue[] = ['swap', 'withIt', 'itWas', 'fix', 'erase', 'leftOver', 'remove', 'also'];
+const LEFT_IN: readonly Cue[] = ['is', 'more', 'multiple', 'fresh', 'only'];
 
 interface CuedClause extends Span {
   cues: Set<Cue>;
@@ -50,9 +50,14 @@ function cuedClause({ key, start, end }: Span & { key: string }, words: Correcti
 
 function actionOf(cues: ReadonlySet<Cue>): Action {
   if (cues.has('swap')) return 'swap';
-  if (cues.has('remove') || cues.has('erase')) return 'remove';
+  if (cues.has('remove') || cues.has('erase') || cues.has('leftOver')) return 'remove';
   const isAddition = cues.has('withIt') || (cues.has('also') && !cues.has('itWas'));
   return isAddition || (cues.has('more') && !cues.has('fix') && !cues.has('itWas')) ? 'add' : 'fix';
+}
+
+function actionOfAll(clauses: readonly CuedClause[]): Action {
+  const actions = clauses.map(({ cues }) => actionOf(cues));
+  return actions.includes('swap') ? 'swap' : (actions.find((action) => action !== 'fix') ?? 'fix');
 }
 
 function clausesOf(message: Message, words: CorrectionWords): CuedClause[] {
@@ -76,7 +81,7 @@ function grouped(clauses: CuedClause[]): CuedClause[][] {
   const groups: CuedClause[][] = [];
   for (const clause of clauses) {
     const group = groups.at(-1);
-    const current = actionOf(new Set(group?.flatMap(({ cues }) => [...cues])));
+    const current = actionOfAll(group ?? []);
     const action = actionOf(clause.cues);
     if (group && current !== 'remove' && (action === 'fix' || action === current)) group.push(clause);
     else groups.push([clause]);
@@ -92,7 +97,7 @@ export function readInstructions(message: Message, turn: Turn): Instruction[] {
   );
   return groups.map((group) => {
     const cues = new Set(group.flatMap((clause) => [...clause.cues]));
-    const action = actionOf(cues);
+    const action = actionOfAll(group);
     // Each side of a swap is a food of its own, and must not be read as one longer name.
     const source =
       action === 'swap'
@@ -110,4 +115,8 @@ export function readInstructions(message: Message, turn: Turn): Instruction[] {
 /** The parts that name a food that is known, a usual, or an unknown food with the user's figure. */
 export function namedParts({ parts }: Instruction): MealPart[] {
   return parts.filter((part) => part.kind !== 'food' || !isBare(part.mention));
+}
+
+export function hasCue(instructions: readonly Instruction[], ...wanted: Cue[]): boolean {
+  return instructions.some(({ cues }) => wanted.some((cue) => cues.has(cue)));
 }

@@ -24,13 +24,17 @@ function isAnotherTime(known: TimeHint, next: TimeHint, isAdjacent: boolean): bo
   return !isAdjacent && !isThatSnack && differ(known.slot, next.slot);
 }
 
+/** A token that may stand for food: an unknown word, "the usual", or a bare figure. */
+function isFood({ kind }: Token): boolean {
+  return kind === 'word' || kind === 'habit' || kind === 'measure';
+}
+
 function timeGroups(tokens: readonly Token[]): TimeGroup[] {
   const groups: TimeGroup[] = [];
   for (const [at, token] of tokens.entries()) {
     if (token.kind !== 'time') continue;
     const group = groups.at(-1);
-    const isAdjacent =
-      group !== undefined && !tokens.slice(group.last, at).some(({ kind }) => kind === 'word');
+    const isAdjacent = group !== undefined && !tokens.slice(group.last, at).some(isFood);
     if (!group || isAnotherTime(group.hint, token.hint, isAdjacent))
       groups.push({ first: at, last: at, hint: token.hint });
     else Object.assign(group, { last: at, hint: { ...token.hint, ...group.hint } });
@@ -41,7 +45,6 @@ function timeGroups(tokens: readonly Token[]): TimeGroup[] {
 /** True for "eggs for breakfast", where the time comes after its foods, and false for "breakfast was eggs". */
 function trailsItsFoods({ first, last }: TimeGroup, { tokens, language }: Message): boolean {
   if (MESSAGE_WORDS[language].timesGoFirst) return false;
-  const isFood = ({ kind }: Token): boolean => kind === 'word' || kind === 'habit';
   const before = tokens.slice(0, first);
   const after = tokens.slice(last + 1);
   const nextBreak = after.findIndex(isBreak);

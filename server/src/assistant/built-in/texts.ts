@@ -7,6 +7,7 @@ import { sliceText, type Span } from '@tracker/core/text/cues';
 import type { FoodMention } from '../../foods/mention';
 import { readFoods } from '../../foods/read-foods';
 import type { Turn } from '../account-view';
+import { TALK_WORDS } from './words/all';
 
 export function partOfMessage(message: Message, start: number, end = message.text.length): Message {
   if (start === 0 && end === message.text.length) return message;
@@ -54,4 +55,8 @@ export function namesFood(text: string, language: Language, turn: Turn): boolean
 
 export function isBreak({ kind }: Token): boolean {
   return kind === 'stop' || kind === 'joiner';
+}
+
+export function saysAte({ key, language }: Message): boolean {
+  return TALK_WORDS[language].eating.ate.test(key);
 }

@@ -7,8 +7,10 @@ import { spacedKey } from '@tracker/core/usuals/name-matches';
 import { findReferences, type Reference } from '@tracker/core/usuals/references';
 import { tokensAround } from '@tracker/core/usuals/surroundings';
 
+import type { FoodMention } from '../../foods/mention';
 import type { Turn } from '../account-view';
 import { blanked, foodsIn, isPlaced, namesFood } from './texts';
+import { TALK_WORDS } from './words/all';
 
 // How far around a name to look for the longer name of another food.
 const CONTEXT_CHARACTERS = 24;
@@ -40,19 +42,12 @@ function isInsideAnotherFood({ named }: Reference, message: Message, turn: Turn)
 
 /** A near miss that spells another food is that food: a beef wrap is not a mistyped beet wrap. */
 function spellsAnotherFood({ named, savedName }: Reference, message: Message, turn: Turn): boolean {
-  const foods = (text: string): string[] =>
-    foodsIn(text, message.language, turn)
-      .filter(isPlaced)
-      .map(({ food }) => JSON.stringify(food));
-  const saved = foods(savedName ?? '');
-  const typed = wordsAt(named, message);
-  const newFoods = foods(typed).filter((food) => !saved.includes(food));
-  if (newFoods.length === 0) return false;
-  // Half of a misspelt name may read as a food of its own, which the right spelling holds too.
-  return foodsIn(typed, message.language, turn).some(
-    (mention) =>
-      newFoods.includes(JSON.stringify(mention.food)) &&
-      !spacedKey(savedName ?? '').includes(spacedKey(mention.said)),
+  const name = savedName ?? '';
+  const placedIn = (text: string): FoodMention[] => foodsIn(text, message.language, turn).filter(isPlaced);
+  const savedFoods = [name, ...name.split(' ')].flatMap(placedIn).map(({ food }) => JSON.stringify(food));
+  return placedIn(wordsAt(named, message)).some(
+    ({ food, said }) =>
+      !savedFoods.includes(JSON.stringify(food)) && !spacedKey(name).includes(spacedKey(said)),
   );
 }
 
@@ -67,7 +62,9 @@ function standsAlone(reference: Reference, message: Message, turn: Turn): boolea
     MESSAGE_WORDS[message.language].modifiersGo === 'before'
       ? [wordBefore, wordAfter]
       : [wordAfter, wordBefore];
-  if (modifier || isGlued(other)) return false;
+  if (isGlued(modifier) || isGlued(other)) return false;
+  // A nickname is nothing but the usual, whereas a food's name with a modifier is another food.
+  if (modifier) return !namesFood(wordsAt(named, message), message.language, turn);
   // "A shake from the diner" is the diner's.
   const [, [next]] = tokensAround(message.tokens, named);
   return next?.kind !== 'link' && !(other && namesFood(wordsAt(other, message), message.language, turn));
@@ -89,8 +86,18 @@ function isSpelledOut(reference: Reference, message: Message, turn: Turn): boole
   return isDescribed && (!isJoined || turn.account.usuals.length === 0);
 }
 
+/** "A bagel instead of my shake". */
+function isReplaced({ start, end }: Reference, { key, language }: Message): boolean {
+  const { insteadOf } = TALK_WORDS[language].eating;
+  const before = key.slice(Math.max(0, start - CONTEXT_CHARACTERS), start).trim();
+  return insteadOf.test(
+    MESSAGE_WORDS[language].countsGo === 'after' ? key.slice(end, end + CONTEXT_CHARACTERS) : before,
+  );
+}
+
 function isMeant(reference: Reference, message: Message, turn: Turn): boolean {
   const { by, marker, isMeasured, usuals, savedName } = reference;
+  if (isReplaced(reference, message)) return false;
   if (by === 'habit' || usuals.length === 0) return !isSpelledOut(reference, message, turn);
   if (by === 'part') return true;
   // "200 g of rice" is the food, even when a usual is called rice.

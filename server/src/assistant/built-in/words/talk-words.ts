@@ -23,6 +23,8 @@ export interface EatingWords {
   aside: Cues;
   /** A turn to something else, which the verdict on a list does not reach. */
   contrast: Cues;
+  /** Next to a usual, says that something else was eaten in its place. */
+  insteadOf: Cues;
   /** Takes back the clauses before: "but I didn't". */
   retracted: Cues;
   /** Turns the wish or the other person's food before into a meal: "so I had one". */
@@ -42,6 +44,12 @@ export interface CorrectionWords {
   remove: Cues;
   /** A removal that can only be meant as one, so that not finding the food is worth saying. */
   erase: Cues;
+  /** "I left": what follows comes off. */
+  leftOver: Cues;
+  /** After an item's name, says that it was not eaten: "wasn't mine". */
+  denied: Cues;
+  /** "Just the pasta". */
+  only: Cues;
   /** "And", "also": an addition if the card is recent. */
   also: Cues;
   /** "With it", "forgot": an addition whenever it comes. */
