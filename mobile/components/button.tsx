@@ -11,6 +11,7 @@ import { Tap, type TapProps } from './tap';
 const LOOKS = {
   filled: { surface: 'action', heldSurface: 'actionHeld', ink: 'onAction' },
   tinted: { surface: 'actionWash', heldSurface: 'well', ink: 'action' },
+  raised: { surface: 'panel', heldSurface: 'actionWash', ink: 'action' },
   plain: { surface: undefined, heldSurface: 'actionWash', ink: 'action' },
   quiet: { surface: undefined, heldSurface: 'well', ink: 'copyQuiet' },
   destructive: { surface: 'alertWash', heldSurface: 'fatWash', ink: 'alertCopy' },

@@ -61,7 +61,7 @@ export const FILL_MS = 600;
 
 export type Weight = 500 | 700 | 800;
 export const TYPE_SCALE = {
-  numeral: { size: 44, line: 48, weight: 800, tracking: -1.2 },
+  numeral: { size: 40, line: 44, weight: 800, tracking: -1.2 },
   display: { size: 30, line: 36, weight: 800, tracking: -0.6 },
   heading: { size: 20, line: 26, weight: 800, tracking: -0.2 },
   strong: { size: 16, line: 22, weight: 700, tracking: 0 },

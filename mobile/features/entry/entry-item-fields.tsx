@@ -18,7 +18,7 @@ export function EntryAmountFields({ editor, item, position }: ItemFieldsProps): 
   const { t } = useTranslation();
   const { unit, grams } = item.original;
   const fields: AmountField[] = grams && !isMeasured(unit) ? ['quantity', 'grams'] : ['quantity'];
-  const unitName = t(`units.${unit}`, { count: 2, amount: '' }).trim();
+  const unitName = t(`units.${unit}`, { count: 2, amount: '' }).replace('×', '').trim();
   return (
     <Row $wrap $top>
       {fields.map((field) => (

@@ -36,7 +36,7 @@ export function TodayHeader({ day, isToday }: { day: string; isToday: boolean })
           {isToday ? t(`today.greeting.${part}`) : format.day(day)}
         </Heading>
         <IconButton
-          look="tinted"
+          look="raised"
           icon="settings-outline"
           label={t('settings.title')}
           onPress={() => navigation.navigate('Settings')}
