@@ -17,6 +17,7 @@ export interface Part {
 const COOKING_FAT_SHARE = 0.03;
 const SAUCE_SHARE = 0.25;
 const MIXED_IN_SHARE = 0.25;
+const VEGETABLE_SHARE = 0.12;
 const CHEESE_SHARE = 0.1;
 const DIP_GRAMS = 60;
 // Above this many kcal in 100 g, a grain or a drink is a dry one, to be made up.
@@ -49,13 +50,18 @@ export function partOf({ listed: dish, amount }: Served, named: CatalogueFood): 
     .find((part) => isSamePart(part.listed, named));
 }
 
+export function hasPart(dish: CatalogueFood, named: CatalogueFood): boolean {
+  return partOf({ listed: dish, amount: { quantity: 1, unit: 'serving', grams: null } }, named) !== undefined;
+}
+
 /** Whether a food that is named with no amount only says what kind of dish this is. */
 export function isAlreadyIn(dish: CatalogueFood, named: CatalogueFood): boolean {
   if (`-${dish.key}-`.includes(`-${named.key}-`)) return true;
   if (named.key === 'sugar') return dish.traits?.includes('sweetened') ?? false;
   if (dish.group === 'desserts') return /^(icing|sprinkles|chocolate|nuts|fruit|raisins)/.test(named.key);
   if (/^(smoothie|milkshake|trail-mix)/.test(dish.key)) return isKind(named, 'fruit', 'drink', 'vegetable');
-  if (dish.key.startsWith('burrito') && /rice|beans/.test(named.key)) return true;
+  if (/rice|beans/.test(named.key))
+    return /^(burrito|nachos)/.test(dish.key) || (dish.group === 'soups' && isKind(named, 'vegetable'));
   const isNamedForFillings = isKind(dish, 'filled') && dish.group !== 'sandwiches' && dish.group !== 'eggs';
   return isNamedForFillings && isKind(named, 'protein', 'vegetable', 'cheese') && named.group !== 'eggs';
 }
@@ -100,6 +106,7 @@ export function ingredientGrams({ listed: host, amount }: Served, ingredient: Ca
   // A porridge "made from maize flour" is that flour.
   if (isKind(host, 'starch') && isKind(ingredient, 'starch')) return 0;
   if (isKind(ingredient, 'cheese')) return grams * CHEESE_SHARE;
+  if (ingredient.group === 'vegetables') return grams * VEGETABLE_SHARE;
   if (!isKind(ingredient, 'seasoning')) return grams * MIXED_IN_SHARE;
   const isSauce = /sauce$|gravy|mole/.test(ingredient.key) && ingredient.per100g.kcal < THIN_SAUCE_KCAL;
   return isSauce && ingredient.portion >= 30

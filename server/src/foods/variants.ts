@@ -30,14 +30,18 @@ const NEAREST: Partial<Record<Trait, Trait[]>> = {
   sweetened: ['flavoured'],
 };
 
+const OPPOSITES: readonly (readonly Trait[])[] = [
+  ['skinless', 'withSkin'],
+  ['withFat', 'noFat'],
+  ['thin', 'thick'],
+];
+
 /** A food has at most one trait of each set, so a new one replaces the old. */
 const EXCLUSIVE: readonly (readonly Trait[])[] = [
   ['raw', 'dry', 'cooked', 'boiled', 'steamed', 'fried', 'grilled', 'baked', 'roasted', 'sauteed', 'poached'],
   ['whole', 'reducedFat', 'lowFat', 'fatFree', 'light', 'oat', 'soy', 'almond', 'coconut'],
   ['diet', 'unsweetened', 'sweetened', 'plain', 'flavoured'],
-  ['skinless', 'withSkin'],
-  ['withFat', 'noFat'],
-  ['thin', 'thick'],
+  ...OPPOSITES,
 ];
 
 // These change the numbers little, so a variant that has one is not worth losing another trait for.
@@ -63,6 +67,11 @@ function fitOf(traits: readonly Trait[], wanted: readonly Trait[]): number {
     if (found[0]) fit += (SLIGHT.includes(trait) ? 0.5 : 1) * (1 - 0.1 * choices.indexOf(found[0]));
   }
   const unasked = traits.filter((trait) => !used.has(trait));
+  const contradicts = (trait: Trait): boolean =>
+    OPPOSITES.some(
+      (pair) => pair.includes(trait) && wanted.some((other) => other !== trait && pair.includes(other)),
+    );
+  fit -= traits.filter(contradicts).length;
   return fit - unasked.reduce((cost, trait) => cost + (SLIGHT.includes(trait) ? 0.1 : UNASKED_COST), 0);
 }
 

@@ -1,5 +1,5 @@
 import { catalogueFood, type CatalogueFood } from '../catalogue';
-import { partOf } from '../dish-parts';
+import { hasPart } from '../dish-parts';
 import { isKind, kindOf } from '../food-kinds';
 import type { Trait } from '../traits';
 import { traitsLentBy, variantWith } from '../variants';
@@ -34,6 +34,10 @@ function headOf(foods: FoodToken[], lexicon: Lexicon): FoodToken | undefined {
   return isDishFirst || givesWayTo(head.listed, next.listed) ? next : head;
 }
 
+function hasMeat({ tags }: CatalogueFood): boolean {
+  return tags.some((tag) => tag === 'meat' || tag === 'fish' || tag === 'shellfish');
+}
+
 /** The catalogue name that uses most of the phrase's words, in whatever order they came. */
 function longestName(
   head: FoodToken,
@@ -46,10 +50,15 @@ function longestName(
   const takesParts = isFilled || (isKind(head.listed, 'dish', 'treat') && head.listed.key !== 'salad');
   let best: LongName | undefined;
   for (const name of lexicon.namesHeadedBy(lexicon.headWord(head.atoms))) {
-    if (name.words.length <= (best?.words.length ?? headWords.length)) continue;
+    const lead = name.words.length - (best?.words.length ?? headWords.length);
+    // A salami and cheese sandwich is more a salami sandwich than a cheese one.
+    if (lead < 0 || (lead === 0 && !(isFilled && hasMeat(name.listed) && !hasMeat((best ?? head).listed))))
+      continue;
     const isSaid = (word: string): boolean =>
       own.has(word) || ((takesParts || name.hasJoiner) && fromParts.has(word));
-    const keepsHead = isFilled || headWords.every((word) => name.words.includes(word));
+    const keepsHead =
+      (isFilled && name.words.every((word) => own.has(word))) ||
+      headWords.every((word) => name.words.includes(word));
     if (keepsHead && name.words.every(isSaid)) best = name;
   }
   return best;
@@ -60,9 +69,14 @@ function traitsOfPart({ token: { listed }, role }: BarePart, dish: CatalogueFood
     return isKind(listed, 'fat') ? ['noFat'] : listed.key === 'sugar' ? ['unsweetened'] : [];
   if (listed.key === 'cooking-spray') return ['noFat'];
   if (isKind(listed, 'fat')) return role === 'ingredient' ? ['withFat'] : [];
-  if (dish.traits?.includes('sweetened') && /sweetener|stevia/.test(listed.key)) return ['diet'];
-  const isSwapped = partOf({ listed: dish, amount: { quantity: 1, unit: 'serving', grams: null } }, listed);
-  return isSwapped && listed.variantOf ? (listed.traits ?? []) : [];
+  if (
+    isKind(dish, 'drink') &&
+    dish.key.includes('tea') &&
+    dish.per100g.carbG > 1 &&
+    /sweetener|stevia/.test(listed.key)
+  )
+    return ['diet'];
+  return hasPart(dish, listed) && listed.variantOf ? (listed.traits ?? []) : [];
 }
 
 function extraRole(describing: FoodToken, food: CatalogueFood): 'addition' | 'ingredient' | undefined {

@@ -1,6 +1,6 @@
 import { isMeasured } from '@tracker/core/foods/food-items';
 
-import { baseKeyOf, type CatalogueFood } from '../catalogue';
+import { baseKeyOf, localName, portionOf, type CatalogueFood } from '../catalogue';
 import { isAlreadyIn } from '../dish-parts';
 import { isKind } from '../food-kinds';
 import type { Amount, FoodMention } from '../mention';
@@ -8,7 +8,8 @@ import { amountOf, statedOf } from './amounts';
 import { chooseFood, type BarePart, type Choice } from './choose-food';
 import { headFood, isBare, type Course, type CoursePart } from './courses';
 import type { FoodPhrase } from './gather-phrases';
-import type { Lexicon } from './lexicon';
+import type { Language } from './language';
+import { writtenOf, type Lexicon } from './lexicon';
 import { is, only, textOf, type Token } from './token';
 import { nameIn, strangeHead } from './unknown-foods';
 
@@ -54,6 +55,22 @@ function amountFor(tokens: readonly Token[], listed: CatalogueFood | undefined):
     : amount;
 }
 
+/** "Tacos" are more than one, where a portion of the food is a single piece. */
+function pluralAmount(
+  tokens: readonly Token[],
+  listed: CatalogueFood | undefined,
+  { locale }: Language,
+): Amount | null {
+  if (!listed || isKind(listed, 'vegetable', 'fruit') || tokens.some((token) => is(token, 'figure')))
+    return null;
+  const isPlural = only(tokens, 'food').some(
+    ({ atoms }) => writtenOf(atoms) === `${localName(listed, locale)?.replaceAll(' ', '')}s`,
+  );
+  return isPlural && portionOf(listed, locale) <= (listed.units.piece ?? 0)
+    ? { quantity: 2, unit: null }
+    : null;
+}
+
 function mentionsOf(
   phrase: FoodPhrase,
   role: FoodMention['role'],
@@ -64,7 +81,13 @@ function mentionsOf(
   const tokens = wordsOf(phrase);
   const own = only(tokens, 'own').at(lexicon.language.headFirst ? 0 : -1);
   const stated = statedOf(tokens);
-  const rest = { said: nameIn(phrase.tokens, text), amount: amountFor(tokens, choice?.listed), stated, role };
+  const implied = role === 'main' ? pluralAmount(tokens, choice?.listed, lexicon.language) : null;
+  const rest = {
+    said: nameIn(phrase.tokens, text),
+    amount: amountFor(tokens, choice?.listed) ?? implied,
+    stated,
+    role,
+  };
   if (own) return [{ ...rest, food: { kind: 'own', foodId: own.foodId } }];
   if (!choice) return [{ ...rest, food: { kind: 'unplaced' } }];
   const main: FoodMention = { ...rest, food: { kind: 'catalogue', key: choice.listed.key } };

@@ -1,5 +1,5 @@
 import { baseKeyOf, type CatalogueFood } from '../catalogue';
-import { isAlreadyIn } from '../dish-parts';
+import { hasPart, isAlreadyIn } from '../dish-parts';
 import { isKind } from '../food-kinds';
 import type { FoodMention } from '../mention';
 import type { FoodPhrase } from './gather-phrases';
@@ -44,7 +44,15 @@ function roleOf(phrase: FoodPhrase, course: Course | undefined, language: Langua
     (isKind(food, 'filled', 'dish') && !(dish && food && isAlreadyIn(dish, food))) ||
     only(tokens, 'unit').some(({ unit }) => ['glass', 'mug', 'bottle', 'can', 'carton'].includes(unit)) ||
     (isKind(food, 'drink') && !isTopping(food) && food?.key !== 'water');
-  if (isServedApart) return 'main';
+  const isFilledDish = isKind(dish, 'filled') || dish?.group === 'salads';
+  const isInDish =
+    isFilledDish ||
+    joiner === 'madeOf' ||
+    joiner === 'cookedIn' ||
+    (joiner === 'with' && dish && food && hasPart(dish, food));
+  // A side with an amount of its own can have its own additions: "with 190 g of potatoes in butter".
+  const isSide = food && !isTopping(food) && !isInDish && only(tokens, 'number', 'unit').length > 0;
+  if (isServedApart || isSide) return 'main';
   const isCookingFat =
     joiner === 'with' &&
     isKind(food, 'fat') &&
@@ -54,9 +62,7 @@ function roleOf(phrase: FoodPhrase, course: Course | undefined, language: Langua
     return food?.key === 'water' && !isBare(phrase) ? 'main' : 'addition';
   const hasOwnArticle =
     tokens.some((token) => is(token, 'article')) && !tokens.some((token) => is(token, 'unit'));
-  const listsFillings =
-    (isKind(dish, 'filled') || dish?.group === 'salads') &&
-    isKind(food, 'protein', 'cheese', 'vegetable', 'seasoning', 'fat');
+  const listsFillings = isFilledDish && isKind(food, 'protein', 'cheese', 'vegetable', 'seasoning', 'fat');
   if (
     (joiner === 'and' || (joiner === 'comma' && listsFillings)) &&
     lastRole &&

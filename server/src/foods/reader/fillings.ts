@@ -27,7 +27,7 @@ function isCountedInPlural(first: FoodPhrase, head: Token): boolean {
 /** "Beef and | cheese burrito": the second phrase already describes its dish, and the first adds to that. */
 function describesNext(first: FoodPhrase, second: FoodPhrase, isListOpen: boolean): boolean {
   const [filling, dish] = [only(first.tokens, 'food'), only(second.tokens, 'food')];
-  const head = dish.at(-1);
+  const head = dish.findLast(takesFillings);
   const isDescribed =
     dish.length > 1 || (head !== undefined && head.atoms.length > 1 && head.atoms[0]?.script === 'latin');
   const isJoined =

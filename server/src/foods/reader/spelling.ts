@@ -28,8 +28,7 @@ function isSlip(typed: string, word: string): boolean {
   const edits = distance(typed, word);
   if (edits > 2) return false;
   const isLong = typed.length >= SHORTEST_WITH_ANY_SLIP;
-  if (edits === 2)
-    return isTransposed(typed, word) || (typed.length >= 7 && skeleton(typed) === skeleton(word));
+  if (edits === 2) return isTransposed(typed, word) || (isLong && skeleton(typed) === skeleton(word));
   return isLong || typed.length < word.length || skeleton(typed) === skeleton(word);
 }
 
