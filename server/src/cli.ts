@@ -5,6 +5,7 @@ import { setFlagsFromString } from 'node:v8';
 import manifest from '../../package.json';
 import { openDatabase } from './database/open-database';
 import { createLog } from './log';
+import { connectModel } from './model/model';
 import { startServer } from './server';
 import { readSettings } from './settings';
 import { StartError } from './start-error';
@@ -48,6 +49,7 @@ async function main(): Promise<void> {
     settings,
     log,
     now: () => new Date(),
+    model: connectModel(settings.model, log),
   });
 
   // Ctrl-C arrives twice under npm: from the terminal, and passed on.

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 
 import type { Database } from './database/database';
+import type { Model } from './model/model';
 import type { Settings } from './settings';
 
 export interface Services {
@@ -8,6 +9,8 @@ export interface Services {
   settings: Settings;
   log: Logger;
   now: () => Date;
+  /** Set when one is configured. Send it nothing of a user who has not consented. */
+  model?: Model;
 }
 
 /** What a route knows of the signed-in caller. */
