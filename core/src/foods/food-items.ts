@@ -24,17 +24,24 @@ export function nutritionOfAmount(food: FoodDraft, { quantity, unit, grams }: It
 }
 
 export function mealItem(
-  food: Pick<MealItem, 'name' | 'foodId' | 'origin'>,
+  { name, foodId, origin }: Pick<MealItem, 'name' | 'foodId' | 'origin'>,
   { quantity, unit, grams }: ItemAmount,
   nutrition: Nutrition,
 ): MealItem {
+  const { kcal, proteinG, carbG, fatG } = roundNutrition(nutrition);
+  const weight = grams === null ? null : roundTenth(grams);
   return {
-    ...food,
-    ...roundNutrition(nutrition),
+    name,
+    foodId,
     usualMealId: null,
     quantity,
     unit,
-    grams: grams === null ? null : roundTenth(grams),
+    grams: weight,
+    origin,
+    kcal,
+    proteinG,
+    carbG,
+    fatG,
   };
 }
 

@@ -5,7 +5,7 @@ import { normaliseDigits } from '@tracker/core/text/numbers';
 
 import { catalogueFood, familyOf, type CatalogueFood } from './catalogue';
 import { readFoods } from './read-foods';
-import { only } from './reader/token';
+import { atomsIn, only } from './reader/token';
 import { tokenise } from './reader/tokenise';
 
 export interface Candidates {
@@ -23,7 +23,7 @@ export function findCandidates(text: string, locale: Locale, ownFoods: readonly 
   const named = only(tokens, 'food');
   const read = refs.flatMap((ref) => (ref.kind === 'catalogue' ? (catalogueFood(ref.key) ?? []) : []));
   const meant = [...read, ...named.map((token) => token.listed)];
-  const words = new Set(lexicon.contentWords(tokens.flatMap((token) => token.atoms)));
+  const words = new Set(lexicon.contentWords(atomsIn(tokens)));
   const sharingWords = named
     .flatMap((token) => lexicon.namesHeadedBy(lexicon.headWord(token.atoms)))
     .filter((name) => name.words.filter((word) => words.has(word)).length > 1);

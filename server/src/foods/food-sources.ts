@@ -55,15 +55,29 @@ function ownSource(named: FoodDraft, meant: CatalogueFood | undefined, context: 
 }
 
 export function draftFood(
-  fields: Pick<FoodDraft, 'key' | 'name' | 'basis' | 'portionGrams' | 'dietTags' | 'origin'>,
+  {
+    key,
+    name,
+    basis,
+    portionGrams,
+    dietTags,
+    origin,
+  }: Pick<FoodDraft, 'key' | 'name' | 'basis' | 'portionGrams' | 'dietTags' | 'origin'>,
   { kcal, proteinG, carbG, fatG }: Nutrition,
   userId: string,
 ): FoodDraft {
   return {
-    ...fields,
-    ...{ kcal, proteinG, carbG, fatG },
-    id: foodIdFor(userId, fields.key),
-    portionGrams: fields.portionGrams === null ? null : roundTenth(fields.portionGrams),
+    id: foodIdFor(userId, key),
+    key,
+    name,
+    basis,
+    kcal,
+    proteinG,
+    carbG,
+    fatG,
+    dietTags,
+    origin,
+    portionGrams: portionGrams === null ? null : roundTenth(portionGrams),
     names: [],
     mergedInto: null,
   };
@@ -74,8 +88,13 @@ export function catalogueSource(listed: CatalogueFood, said: string, context: Re
   const own = ownByListedName(listed, ownFoods) ?? ownByKey(listed.key, ownFoods);
   if (own) return ownSource(own, listed, context);
   const name = localName(listed, locale) ?? (nameFromWords(said) || listed.names.en[0]);
-  const fields = { key: listed.key, name, portionGrams: portionOf(listed, locale), dietTags: listed.tags };
-  const food = draftFood({ ...fields, basis: '100g', origin: 'catalogue' }, listed.per100g, userId);
+  const { key, tags: dietTags, per100g } = listed;
+  const portionGrams = portionOf(listed, locale);
+  const food = draftFood(
+    { key, name, portionGrams, dietTags, basis: '100g', origin: 'catalogue' },
+    per100g,
+    userId,
+  );
   return { food, isOwn: false, listed, name };
 }
 

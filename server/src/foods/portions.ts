@@ -35,6 +35,8 @@ const SMALL_AMOUNT_GRAMS: Partial<Record<Unit, number>> = {
 const SIZE_FACTORS: Record<Size, number> = { mini: 0.45, small: 0.72, medium: 1, large: 1.35 };
 // A pizza's listed sizes are one slice of a pizza of that size, but for the personal one.
 const PIZZA_SLICES: Record<Size, number> = { mini: 1, small: 6, medium: 8, large: 8 };
+const LEAST_SLICED_GRAMS = 40;
+const SLICES_IN_PIECE = 8;
 const PIECES: HouseholdUnit[] = ['piece', 'medium', 'bar', 'stick', 'skewer', 'fillet'];
 
 /** What stands in for a unit that a food does not list. Failing these, it is one portion. */
@@ -101,6 +103,14 @@ function gramsOfHouseholdUnit(unit: HouseholdUnit, food: CatalogueFood, locale: 
   }
   const millilitres = MILLILITRES[unit] ?? (isKind(food, 'drink') ? DRINK_MILLILITRES[unit] : undefined);
   if (millilitres !== undefined) return millilitres * densityOf(food);
+  const piece = food.units.piece ?? Infinity;
+  if (unit === 'bite') return Math.min(piece, SMALL_AMOUNT_GRAMS.bite ?? piece);
+  const isCutFromOne =
+    (unit === 'slice' || unit === 'wedge') &&
+    isKind(food, 'fruit', 'vegetable') &&
+    food.units.slice === undefined;
+  if (isCutFromOne && food.units.piece !== undefined && piece > LEAST_SLICED_GRAMS)
+    return piece / SLICES_IN_PIECE;
   const standIns = (STAND_INS[unit] ?? []).map((other) => listedGrams(food, other, locale));
   const dishful =
     unit === 'bowl' || unit === 'plate' ? Math.max(food.portion, food.units.cup ?? 0) : undefined;
@@ -126,8 +136,8 @@ function gramsOfSizedUnit(unit: HouseholdUnit, size: Size, food: CatalogueFood, 
   const isInRange = plain >= (small ?? medium ?? Infinity) && plain <= (large ?? medium ?? 0);
   const isNatural =
     isServedIn || isBag || isPizza(food) || unit === 'serving' || (isInRange && !(unit in MILLILITRES));
-  // A single-serving box is the smallest there is, and it holds a portion.
-  if (unit === 'carton' && size !== 'large') return plain;
+  // A listed box or pot is already the small, single-serving one.
+  if ((unit === 'carton' || unit === 'pot') && (size === 'mini' || size === 'small')) return plain;
   return (isNatural ? food.units[size] : undefined) ?? plain * SIZE_FACTORS[size];
 }
 

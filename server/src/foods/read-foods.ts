@@ -49,7 +49,7 @@ export function readFoods(typed: string, locale: Locale, ownFoods: readonly Food
   );
   const courses = coursesOf(
     readInContext(withoutRepeats(joinFillings(phrases, language)), language),
-    language,
+    lexicon,
   );
   return mentionsOf(courses, { text, lexicon }, locale);
 }

@@ -160,9 +160,9 @@ export function resolveFoods(mentions: readonly FoodMention[], context: ResolveC
     const { mention, source, amount } = helping;
     const estimate = estimateOf(helping);
     const nutrition = mention.stated ? applyStated(mention.stated, amount, estimate) : estimate;
-    const isNamed = nameKey(mention.said) !== '';
+    const isNamed = source !== null || nameKey(mention.said) !== '';
     if (!nutrition) {
-      if (isNamed) uncounted.add(nameFromWords(mention.said));
+      if (isNamed) uncounted.add(nameFromWords(mention.said || (source?.name ?? '')));
       continue;
     }
     const food = source?.food ?? (isNamed ? foodFromFigure(helping, nutrition, context.userId) : undefined);

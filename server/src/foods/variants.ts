@@ -55,7 +55,19 @@ const SLIGHT: readonly Trait[] = [
   'cooked',
   'plain',
 ];
-const UNASKED_COST = 0.55;
+// People say so when they have one of these, so no other trait is worth assuming it for.
+const ALWAYS_SAID: readonly Trait[] = ['light', 'diet', 'reducedFat', 'fatFree', 'vegan', 'glutenFree'];
+
+function isContradicted(trait: Trait, wanted: readonly Trait[]): boolean {
+  return OPPOSITES.some(
+    (pair) => pair.includes(trait) && wanted.some((other) => other !== trait && pair.includes(other)),
+  );
+}
+
+function unaskedCost(trait: Trait): number {
+  if (SLIGHT.includes(trait)) return 0.1;
+  return ALWAYS_SAID.includes(trait) ? 1.1 : 0.55;
+}
 
 function fitOf(traits: readonly Trait[], wanted: readonly Trait[]): number {
   const used = new Set<Trait>();
@@ -67,12 +79,8 @@ function fitOf(traits: readonly Trait[], wanted: readonly Trait[]): number {
     if (found[0]) fit += (SLIGHT.includes(trait) ? 0.5 : 1) * (1 - 0.1 * choices.indexOf(found[0]));
   }
   const unasked = traits.filter((trait) => !used.has(trait));
-  const contradicts = (trait: Trait): boolean =>
-    OPPOSITES.some(
-      (pair) => pair.includes(trait) && wanted.some((other) => other !== trait && pair.includes(other)),
-    );
-  fit -= traits.filter(contradicts).length;
-  return fit - unasked.reduce((cost, trait) => cost + (SLIGHT.includes(trait) ? 0.1 : UNASKED_COST), 0);
+  fit -= traits.filter((trait) => isContradicted(trait, wanted)).length;
+  return fit - unasked.reduce((cost, trait) => cost + unaskedCost(trait), 0);
 }
 
 /** The member of a food's family that fits these traits best: the food itself unless another fits better. */
@@ -88,7 +96,9 @@ export function variantWith(food: CatalogueFood, asked: readonly Trait[]): Catal
   const wanted = [...new Set([...kept, ...asked])];
   const fitOfMember = (member: CatalogueFood): number =>
     fitOf(
-      (member.traits ?? []).filter((trait) => member.variantOf || wanted.includes(trait)),
+      (member.traits ?? []).filter(
+        (trait) => member.variantOf || wanted.includes(trait) || isContradicted(trait, wanted),
+      ),
       wanted,
     );
   let best = food;

@@ -5,7 +5,7 @@ import type { Trait } from '../traits';
 import { traitsLentBy, variantWith } from '../variants';
 import { givesWayTo, isPlain } from './compounds';
 import type { Lexicon, LongName } from './lexicon';
-import { is, only, type Token, type TokenOf } from './token';
+import { atomsIn, is, only, type Token, type TokenOf } from './token';
 
 type FoodToken = TokenOf<'food'>;
 
@@ -46,6 +46,7 @@ function longestName(
   lexicon: Lexicon,
 ): LongName | undefined {
   const headWords = lexicon.contentWords(head.atoms);
+  if (own.size + fromParts.size <= headWords.length) return undefined;
   const isFilled = isKind(head.listed, 'filled');
   const takesParts = isFilled || (isKind(head.listed, 'dish', 'treat') && head.listed.key !== 'salad');
   let best: LongName | undefined;
@@ -110,8 +111,7 @@ export function chooseFood(
   const foods = only(tokens, 'food');
   const head = headOf(foods, lexicon);
   if (!head) return undefined;
-  const wordsOf = (some: readonly Token[]): string[] =>
-    lexicon.contentWords(some.flatMap((token) => token.atoms));
+  const wordsOf = (some: readonly Token[]): string[] => lexicon.contentWords(atomsIn(some));
   const present = parts.filter((part) => part.role !== 'without');
   const ownWords = new Set(wordsOf(tokens.filter((token) => is(token, 'food', 'trait', 'unknown', 'noise'))));
   const name = longestName(head, ownWords, new Set(wordsOf(present.map((part) => part.token))), lexicon);

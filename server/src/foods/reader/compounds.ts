@@ -1,7 +1,7 @@
 import type { CatalogueFood } from '../catalogue';
 import { isKind, kindOf } from '../food-kinds';
 import type { Language } from './language';
-import { is, type Token, type TokenOf } from './token';
+import { atomsIn, is, type Token, type TokenOf } from './token';
 
 /** Words for a whole class, which give way to a food beside them: "cheddar cheese", "drumstick meat". */
 const GENERAL_KEYS = new Set([
@@ -54,7 +54,7 @@ export function areOneFood(
   const script = second.atoms[0]?.script;
   const isSpaced = [...between, second].some((token) => token.atoms[0]?.afterSpace);
   if (script === 'latin' && language.locale === 'en') return usuallyDescribes(describing.listed, head.listed);
-  const others = between.filter((token) => !is(token, 'trait')).flatMap((token) => token.atoms);
+  const others = atomsIn(between.filter((token) => !is(token, 'trait')));
   const isPartOfName =
     others.length === 1 && others[0]?.script === 'han' && isKind(head.listed, 'treat', 'dish', 'filled');
   if (script !== 'latin' && others.length > 0 && !isPartOfName) return false;

@@ -4,6 +4,7 @@ import { isKind } from '../food-kinds';
 import type { FoodMention } from '../mention';
 import type { FoodPhrase } from './gather-phrases';
 import type { Language } from './language';
+import type { Lexicon } from './lexicon';
 import { is, only } from './token';
 
 export interface CoursePart {
@@ -30,11 +31,16 @@ function isTopping(food: CatalogueFood | undefined): boolean {
   return isKind(food, 'seasoning', 'fat', 'cheese') || (food !== undefined && baseKeyOf(food) === 'milk');
 }
 
-function roleOf(phrase: FoodPhrase, course: Course | undefined, language: Language): FoodMention['role'] {
+function roleOf(phrase: FoodPhrase, course: Course | undefined, lexicon: Lexicon): FoodMention['role'] {
+  const { language } = lexicon;
   const { joiner, closers, tokens } = phrase;
   if (joiner === 'without' || closers[0] === 'omitted') return 'without';
   const food = headFood(phrase, language);
-  const lastRole = course?.parts.at(-1)?.role;
+  // In "pasta with tomato sauce and meat" the list began inside the dish's name.
+  const isListOpen = only(course?.main?.tokens ?? [], 'food').some(
+    (token) => lexicon.partsAt(token.atoms) > 0,
+  );
+  const lastRole = course?.parts.at(-1)?.role ?? (isListOpen ? 'addition' : undefined);
   if (lastRole === 'without' && (joiner === 'or' || (joiner === 'and' && isTopping(food) && isBare(phrase))))
     return 'without';
   if (!course?.main || (course.main.sentence !== phrase.sentence && !isTopping(food))) return 'main';
@@ -100,11 +106,12 @@ function isAlternative(phrase: FoodPhrase, course: Course, language: Language): 
   return other?.closers[0] === 'or' && group !== undefined && group === headFood(other, language)?.group;
 }
 
-export function coursesOf(phrases: readonly FoodPhrase[], language: Language): Course[] {
+export function coursesOf(phrases: readonly FoodPhrase[], lexicon: Lexicon): Course[] {
+  const { language } = lexicon;
   const courses: Course[] = [];
   for (const phrase of phrases) {
     const course = courses.at(-1);
-    const role = roleOf(phrase, course, language);
+    const role = roleOf(phrase, course, lexicon);
     // "Butter or margarine" is one of them.
     if (
       phrase.joiner === 'or' &&

@@ -1,7 +1,7 @@
 import type { Language } from './language';
 import { writtenOf } from './lexicon';
 import type { Phrase } from './phrases';
-import { is, isName, type Token } from './token';
+import { atomsIn, is, isName, type Token } from './token';
 
 function isAdjective(token: Token | undefined, language: Language): boolean {
   if (is(token, 'unknown'))
@@ -26,7 +26,7 @@ function leadsInto(first: Phrase, second: Phrase, language: Language): boolean {
 
 /** "Beans (kidney)": a lone food in brackets says which kind. */
 function isAside({ tokens }: Phrase, text: string): boolean {
-  const atoms = tokens.flatMap((token) => token.atoms);
+  const atoms = atomsIn(tokens);
   const isBracketed = text[(atoms[0]?.start ?? 0) - 1] === '(' && text[atoms.at(-1)?.end ?? 0] === ')';
   return isBracketed && tokens.every((token) => is(token, 'food', 'trait', 'unknown'));
 }

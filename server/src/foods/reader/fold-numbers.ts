@@ -1,12 +1,15 @@
 import { MACROS } from '@tracker/core/diary/nutrition';
 import { KJ_PER_KCAL } from '@tracker/core/text/numbers';
 
-import { is, isJoiner, isName, type Meaning, type Token, type TokenOf } from './token';
+import { atomsIn, tokenOf, is, isJoiner, isName, type Meaning, type Token, type TokenOf } from './token';
 
 type NumberToken = TokenOf<'number'>;
 
 /** A meaning, and how many tokens it takes the place of. */
 type Fold = [Meaning, number] | undefined;
+
+const MEDIUM_INCHES = 10;
+const LARGE_INCHES = 14;
 
 function isSpelled(token: NumberToken): boolean {
   return token.atoms[0]?.script !== 'digits';
@@ -34,7 +37,7 @@ function foldSpelled(tokens: readonly Token[], at: number): Fold {
     else break;
     end += gap + 1;
   }
-  return [{ role: 'number', value: total }, end - at];
+  return end > at + 1 ? [{ role: 'number', value: total }, end - at] : undefined;
 }
 
 /** "Two and a half", "a cup and a half", "una manzana y media". The half joins the amount before it. */
@@ -60,6 +63,14 @@ function foldRange(tokens: readonly Token[], at: number): Fold {
     : undefined;
 }
 
+/** The 12 of "a 12 inch pizza" is a size, not a count. */
+function foldLength(tokens: readonly Token[], at: number): Fold {
+  const number = tokens[at];
+  if (!is(number, 'number') || !is(tokens[at + 1], 'inch')) return undefined;
+  if (number.value < MEDIUM_INCHES) return [{ role: 'noise' }, 2];
+  return [{ role: 'size', size: number.value < LARGE_INCHES ? 'medium' : 'large' }, 2];
+}
+
 function isHundredGrams(tokens: readonly Token[], at: number): boolean {
   const [number, unit] = [tokens[at], tokens[at + 1]];
   return is(number, 'number') && number.value === 100 && is(unit, 'unit') && ['g', 'ml'].includes(unit.unit);
@@ -69,6 +80,7 @@ function isHundredGrams(tokens: readonly Token[], at: number): boolean {
 function foldBasis(tokens: readonly Token[], at: number): Fold {
   const [first, second] = [tokens[at], tokens[at + 1]];
   const followsFigure = is(tokens[at - 1], 'kcal', 'kj');
+  if (!followsFigure && !is(first, 'per', 'each', 'number')) return undefined;
   const opens = is(first, 'per', 'each') || (followsFigure && is(first, 'stop', 'determiner'));
   const closes =
     isHundredGrams(tokens, at) && is(tokens[at + 2], 'per') && tokens[at + 2]?.atoms[0]?.script !== 'mark';
@@ -118,9 +130,9 @@ function isCjkWord(token: Token | undefined): boolean {
 function foldAll(tokens: readonly Token[], foldAt: (tokens: readonly Token[], at: number) => Fold): Token[] {
   const folded: Token[] = [];
   for (let at = 0, token = tokens[0]; token; token = tokens[at]) {
-    const [meaning, length = 1] = foldAt(tokens, at) ?? [];
-    const atoms = tokens.slice(at, at + length).flatMap((each) => each.atoms);
-    folded.push(meaning ? { ...meaning, atoms } : token);
+    const fold = foldAt(tokens, at);
+    const length = fold?.[1] ?? 1;
+    folded.push(fold ? tokenOf(fold[0], atomsIn(tokens.slice(at, at + length))) : token);
     at += length;
   }
   return folded;
@@ -129,5 +141,5 @@ function foldAll(tokens: readonly Token[], foldAt: (tokens: readonly Token[], at
 /** Makes one token of each number and of each stated figure, however many words it took. */
 export function foldNumbers(tokens: Token[]): Token[] {
   if (!tokens.some((token) => token.role === 'number')) return tokens;
-  return [foldSpelled, foldAndAHalf, foldRange, foldBasis, foldFigure].reduce(foldAll, tokens);
+  return [foldSpelled, foldAndAHalf, foldRange, foldLength, foldBasis, foldFigure].reduce(foldAll, tokens);
 }

@@ -37,6 +37,7 @@ export type Filler =
   | 'noise'
   | 'each'
   | 'per'
+  | 'inch'
   | 'kcal'
   | 'kj';
 

@@ -1,6 +1,5 @@
 import type { Macro } from '@tracker/core/diary/nutrition';
 import type { Unit } from '@tracker/core/records/vocabulary';
-import { normaliseDigits } from '@tracker/core/text/numbers';
 import { Converter } from 'opencc-js/t2cn';
 
 import { CATALOGUE, catalogueFood, type CatalogueFood } from '../catalogue';
@@ -71,7 +70,7 @@ export class Lexicon {
   }
 
   add(text: string, meaning: Meaning): Atom[] {
-    const atoms = atomsOf(normaliseDigits(text));
+    const atoms = atomsOf(text.normalize('NFKC'));
     let key = '';
     for (const atom of atoms) {
       if (key) this.prefixes.add(key);
@@ -81,7 +80,7 @@ export class Lexicon {
       key = this.extendKey(key, atom);
     }
     const sense = { meaning, written: writtenOf(atoms) };
-    if (key) this.senses.set(key, [...(this.senses.get(key) ?? []), sense]);
+    if (key) this.senses.set(key, this.senses.get(key)?.concat(sense) ?? [sense]);
     return atoms;
   }
 
@@ -109,9 +108,10 @@ export class Lexicon {
   }
 
   addLongName(atoms: readonly Atom[], listed: CatalogueFood): void {
+    const words = this.contentWords(atoms);
     const file = (head: string, hasJoiner: boolean): void => {
       const names = this.longNames.get(head) ?? [];
-      names.push({ listed, words: this.contentWords(atoms), hasJoiner });
+      names.push({ listed, words, hasJoiner });
       this.longNames.set(head, names);
     };
     file(this.headWord(atoms), this.partsAt(atoms) > 0);

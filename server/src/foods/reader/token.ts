@@ -38,6 +38,17 @@ export function only<R extends Role>(tokens: readonly Token[], ...roles: R[]): T
   return tokens.filter((token) => is(token, ...roles));
 }
 
+export function tokenOf(meaning: Meaning, atoms: Atom[]): Token {
+  // Several times faster than a spread, over objects of so many shapes.
+  return Object.assign({ atoms }, meaning);
+}
+
+export function atomsIn(tokens: readonly Token[]): Atom[] {
+  const atoms: Atom[] = [];
+  for (const token of tokens) atoms.push(...token.atoms);
+  return atoms;
+}
+
 export function isJoiner(token: Token | undefined): token is TokenOf<Joiner> {
   return token !== undefined && JOINERS.has(token.role);
 }

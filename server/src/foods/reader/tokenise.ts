@@ -10,7 +10,7 @@ import { matchWords, type Match } from './match-words';
 import { rarityOf } from './ordinary-words';
 import { ownLexicon } from './own-names';
 import { correctSpelling } from './spelling';
-import type { Meaning, Rarity, Token } from './token';
+import { tokenOf, type Meaning, type Rarity, type Token } from './token';
 import { dropScraps } from './word-edges';
 
 export interface Tokenised {
@@ -120,7 +120,7 @@ export function tokenise(text: string, locale: Locale, ownFoods: readonly FoodDr
   const tokens: Token[] = [];
   joinUnknown(best.matches).forEach((match, at, matches) => {
     const meaning = pickMeaning(match, tokens.at(-1), matches.slice(at + 1, at + 4));
-    tokens.push({ ...(meaning ?? unknownMeaning(match, best.lexicon.language)), atoms: match.atoms });
+    tokens.push(tokenOf(meaning ?? unknownMeaning(match, best.lexicon.language), match.atoms));
   });
   return { tokens, lexicon: best.lexicon };
 }

@@ -26,6 +26,7 @@ export const SIMPLIFIED_CHINESE: Language = {
       '大约, 大概, 约, 左右, 差不多, 整, 总共, 共, x, 热, 温, 新鲜, 普通, 正常, 剩, 套餐, 些, 多, 仁, 少冰, 去冰, 微辣',
     each: '每(个|份|片|块|颗|杯|包|根|碗), 各',
     per: '每',
+    inch: '寸, 吋, 英寸',
     kcal: 'kcal, 千卡, 大卡, 卡, 卡路里, cal',
     kj: 'kj, 千焦',
     proteinG: '蛋白质',

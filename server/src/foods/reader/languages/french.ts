@@ -32,6 +32,7 @@ export const FRENCH: Language = {
       environ, à peu près, juste, seulement, presque, x, frais, fraîche, chaud(|e), froid(|e), bon(|ne), râpé(|e), coupé(|e), émincé(|e), bio,
       tout, rien, beaucoup, reste, poids, glaçon, sans sel, mdr, salut, bonjour, normal(|e), mûr, bien mûre`,
     each: 'chacun(|e), chaque, l unité, la pièce',
+    inch: 'pouce',
     kcal: 'kcal, cal, calorie, kilocalorie',
     kj: 'kj, kilojoule',
     proteinG: 'protéine, prot',

@@ -25,6 +25,7 @@ export const KOREAN: Language = {
       '약, 쯤, 정도, 한 번, 대략, 가량, 짜리, 그냥, 좀, 총, x, 따뜻한, 시원한, 보통, 세트, 모둠, 남은, 껍질 (빼고|없이), 많이, 다',
     each: '각, 각각, 개당',
     per: '당',
+    inch: '인치',
     kcal: 'kcal, 칼로리, 킬로칼로리, cal',
     kj: 'kj',
     proteinG: '단백질, 단',

@@ -37,6 +37,7 @@ export const SPANISH: Language = {
       más o menos, solamente, sólo, nada más, x, fresc(o|a), ric(o|a), caliente, frí(o|a), picad(o|a), rallad(o|a), trocead(o|a), pelad(o|a),
       en (rodaja|trozo|cubo|lámina), todo, mucho, nada, algo, peso, hielo, con hielo, sin sal, jaja, jajaja, vale, hola, normal, sabor`,
     each: 'cada (un|uno|una), c/u, cada, la unidad',
+    inch: 'pulgada',
     kcal: 'kcal, cal, caloría, kilocaloría',
     kj: 'kj, kilojulio',
     proteinG: 'proteína',
