@@ -4,8 +4,7 @@ import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 
 import { launchBrowser, newDevice, openSignedIn, type Device } from './browser';
-
-export const ONBOARDED = { table: 'preference', id: 'onboarded', onboarded: true };
+import { ONBOARDED } from './rows';
 
 interface OpenOptions extends BrowserContextOptions {
   /** Without one, a new account that has been through Onboarding. */
@@ -17,6 +16,7 @@ interface OpenOptions extends BrowserContextOptions {
 
 export interface TestApp {
   server(): StandIn;
+  browser(): Browser;
   /** A device that has not opened the app. */
   device(options?: BrowserContextOptions, url?: string): Promise<Page>;
   /** A device with the app open and signed in. */
@@ -59,6 +59,7 @@ export function setUpApp(
 
   return {
     server: () => server,
+    browser: () => browser,
     device,
     open: async ({ account: given, rows = [], path, ...options } = {}) => {
       const account = given ?? (await server.signIn());

@@ -72,6 +72,6 @@ export function macroMismatch({ kcal, proteinG, carbG, fatG }: Nutrition): Macro
   const macroKcal = Math.round(implied);
   if (gap <= ROUNDING_KCAL) return { macroKcal, likelyCause: 'rounding' };
   if (kcal > implied) return { macroKcal, likelyCause: 'alcohol' };
-  // Fibre yields about 2 kcal a gram where other carbohydrate yields 4.
-  return { macroKcal, likelyCause: gap <= 2 * carbG ? 'fibre' : null };
+  // Fibre yields 0 to 2 kcal a gram where other carbohydrate yields 4.
+  return { macroKcal, likelyCause: gap <= 3 * carbG ? 'fibre' : null };
 }

@@ -1,0 +1,213 @@
+import { mondayOf } from '@tracker/core/diary/days';
+import type { Locale } from '@tracker/core/records/vocabulary';
+import type { SignedInClient } from '@tracker/server/stand-in/client';
+import type { Page } from 'playwright-core';
+
+import { PAGE_ROUTES, TAB_ROUTES } from '../../mobile/app/routes';
+import type { translation } from '../../mobile/locales/en';
+import { button, field } from '../support/actions';
+import { madeUpHistory } from '../support/history';
+import { daysAgo, mealRow } from '../support/rows';
+
+export interface Stage {
+  page: Page;
+  account: SignedInClient;
+  locale: Locale;
+  /** The app's strings in the scene's language. */
+  words: typeof translation;
+}
+
+export interface Scene {
+  name: string;
+  path?: string;
+  rows?: () => object[];
+  permissions?: string[];
+  isSignedOut?: boolean;
+  isNewcomer?: boolean;
+  /** Runs before the app opens. */
+  before?: (stage: Stage) => Promise<unknown>;
+  act?: (stage: Stage) => Promise<unknown>;
+}
+
+const SAYINGS: Record<Locale, Record<'meal' | 'avoid', string>> = {
+  en: { meal: 'two eggs, toast with butter and a flat white', avoid: 'I avoid dairy' },
+  es: { meal: 'dos huevos, una tostada y un café con leche', avoid: 'soy alérgica al cacahuete' },
+  fr: {
+    meal: 'deux œufs, une tartine beurrée et un café au lait',
+    avoid: 'je suis allergique aux arachides',
+  },
+  ja: { meal: 'ご飯と味噌汁と焼き鮭', avoid: '卵アレルギーがあります' },
+  ko: { meal: '김치찌개랑 밥 한 공기, 계란말이', avoid: '땅콩 알레르기가 있어' },
+  'zh-Hans': { meal: '两个包子和一杯豆浆', avoid: '我对花生过敏' },
+  'zh-Hant': { meal: '蛋餅和一杯豆漿', avoid: '我對花生過敏' },
+};
+
+export function livedIn(): object[] {
+  return [
+    ...madeUpHistory(40),
+    {
+      table: 'commitment',
+      id: 'game',
+      weekday: 4,
+      name: 'Five-a-side',
+      intensity: 'hard',
+      isGame: true,
+      startTime: '19:00',
+    },
+    { table: 'memoryItem', id: 'dairy', kind: 'restriction', text: 'Avoids shellfish' },
+    { table: 'memoryItem', id: 'goal', kind: 'goal', text: 'Wants to run a half marathon in May' },
+  ];
+}
+
+function tell({ account, locale }: Stage, text: string): Promise<unknown> {
+  return account.post('/chat', {
+    id: crypto.randomUUID(),
+    text,
+    locale,
+    sentAt: new Date(),
+    timeZone: 'UTC',
+  });
+}
+
+async function type({ page, words }: Stage, text: string): Promise<void> {
+  await field(page, words.chat.message).fill(text);
+  await button(page, words.chat.send).click();
+}
+
+/** Presses the button whose name starts with these words, and waits for its sheet. */
+async function openSheet({ page }: Stage, name: string): Promise<void> {
+  await page.getByRole('button', { name }).first().click();
+  await page.getByRole('dialog').last().getByRole('heading').first().waitFor();
+}
+
+async function planAndTalk(stage: Stage): Promise<void> {
+  await stage.account.post('/plan/generate', {
+    weekStart: mondayOf(daysAgo(0)),
+    timeZone: 'UTC',
+    locale: stage.locale,
+  });
+  await tell(stage, SAYINGS[stage.locale].avoid);
+}
+
+const proposeMeal = (stage: Stage): Promise<unknown> => tell(stage, SAYINGS[stage.locale].meal);
+
+/** Every route, on a new account and on a lived-in one. A new route is covered without being listed here. */
+const ROUTE_SCENES = Object.entries({ ...TAB_ROUTES, ...PAGE_ROUTES }).flatMap(
+  ([route, { path }]): Scene[] => {
+    const name = route.replace(/\B[A-Z]/g, '-$&').toLowerCase();
+    const url = `/${path.replace(/\/:\w+\?/g, '')}`;
+    return [
+      { name: `${name}-empty`, path: url },
+      { name, path: url, rows: livedIn, before: planAndTalk, permissions: ['camera'] },
+    ];
+  },
+);
+
+const CHAT = { path: '/conversation', rows: livedIn };
+
+/** Sheets and states that no URL leads to. */
+const STATE_SCENES: Scene[] = [
+  { name: 'sign-in', isSignedOut: true },
+  {
+    name: 'sign-in-unreachable',
+    isSignedOut: true,
+    before: ({ page }) => page.route('**/config', (route) => route.abort()),
+  },
+  { name: 'first-sync-loading', before: ({ page }) => page.route('**/sync?*', () => undefined) },
+  {
+    name: 'onboarding',
+    isNewcomer: true,
+    act: ({ page, words }) => button(page, words.welcome.getStarted).waitFor(),
+  },
+  {
+    name: 'today-over-offline',
+    rows: () => [
+      mealRow('A very long Sunday lunch with all the trimmings and two puddings', 2340, daysAgo(0), {
+        proteinG: 120,
+        carbG: 240,
+        fatG: 100,
+      }),
+    ],
+    before: proposeMeal,
+    act: async ({ page }) => {
+      await page.getByTestId('remaining').waitFor();
+      await page.waitForLoadState('networkidle');
+      await page.context().setOffline(true);
+    },
+  },
+  {
+    name: 'today-toast',
+    rows: livedIn,
+    act: ({ page }) => page.getByRole('button', { name: 'morning oats' }).click(),
+  },
+  { name: 'today-day-sheet', act: (stage) => openSheet(stage, stage.words.today.chooseDay) },
+  { name: 'chat-card', ...CHAT, before: proposeMeal },
+  { name: 'chat-suggestions', ...CHAT, before: (stage) => tell(stage, stage.words.chat.starter.suggest) },
+  {
+    name: 'chat-card-edit',
+    ...CHAT,
+    before: proposeMeal,
+    act: ({ page }) => page.getByTestId('log-card').getByRole('button').first().click(),
+  },
+  {
+    name: 'chat-confirmed-referral',
+    ...CHAT,
+    before: proposeMeal,
+    act: async (stage) => {
+      await button(stage.page, stage.words.chat.card.confirm).click();
+      await Promise.all([stage.page.waitForResponse('**/chat'), type(stage, 'my knee hurts')]);
+    },
+  },
+  {
+    name: 'chat-failed-loading',
+    ...CHAT,
+    act: async (stage) => {
+      await Promise.all([stage.page.waitForResponse('**/chat'), type(stage, '§§§')]);
+      await stage.page.route('**/chat', () => undefined);
+      await type(stage, SAYINGS[stage.locale].meal);
+    },
+  },
+  {
+    name: 'chat-queued',
+    ...CHAT,
+    act: async (stage) => {
+      await stage.page.getByText(stage.words.chat.emptyTitle).waitFor();
+      await stage.page.context().setOffline(true);
+      await type(stage, SAYINGS[stage.locale].meal);
+    },
+  },
+  {
+    name: 'chat-consent',
+    ...CHAT,
+    before: ({ page }) =>
+      page.route('**/config', async (route) =>
+        route.fulfill({ json: { ...(await (await route.fetch()).json()), hasModel: true } }),
+      ),
+    act: async (stage) => {
+      await stage.page.waitForLoadState('networkidle');
+      await type(stage, SAYINGS[stage.locale].meal);
+    },
+  },
+  { name: 'entry-edit', path: '/entry/meal-0-0', rows: livedIn },
+  {
+    name: 'entry-errors',
+    path: '/entry',
+    act: async ({ page, words }) => {
+      await field(page, words.common.nutrientField.kcal).fill('9000');
+      await button(page, words.common.save).click();
+      await button(page, words.common.close).click();
+    },
+  },
+  {
+    name: 'settings-targets',
+    path: '/settings',
+    act: (stage) => openSheet(stage, stage.words.settings.targets),
+  },
+  {
+    name: 'settings-language',
+    path: '/settings',
+    act: (stage) => openSheet(stage, stage.words.settings.language),
+  },
+];
+
+export const SCENES = [...ROUTE_SCENES, ...STATE_SCENES];
