@@ -20,7 +20,8 @@ function networkAddress(): string {
 
 const { phone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
 const { resolve } = createRequire(import.meta.url);
-const { PORT = String(DEFAULT_PORT), EXPO_PORT = '8081' } = process.env;
+const PORT = process.env.PORT ?? String(DEFAULT_PORT);
+const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
 const HOST = process.env.HOST ?? (phone ? networkAddress() : '127.0.0.1');
 const LOCAL_PASSPHRASE = process.env.LOCAL_PASSPHRASE ?? (phone ? randomBytes(6).toString('hex') : undefined);
 const APP_ORIGIN = `http://localhost:${EXPO_PORT}`;

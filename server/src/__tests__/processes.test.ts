@@ -10,7 +10,7 @@ import { FROM_SOURCE, spawnServer } from '../stand-in/server-process';
 import { createThrowawayPostgres } from '../stand-in/throwaway-database';
 import { entry, message, temporaryFolder } from './support';
 
-const { TEST_DATABASE_URL } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 const DATA_DIR = temporaryFolder();
 const PATIENTLY = { timeout: 60_000, interval: 10 };
 

@@ -7,7 +7,7 @@ import { createLog } from '../../log';
 import { createThrowawayPostgres } from '../../stand-in/throwaway-database';
 import { openPostgres } from '../postgres';
 
-const { TEST_DATABASE_URL } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 const CUT_CONNECTIONS = `select pg_terminate_backend(pid, 5000) from pg_stat_activity
   where datname = current_database() and pid <> pg_backend_pid()`;
 
