@@ -72,7 +72,7 @@ export function isWeighedWith(dish: Served, added: CatalogueFood): boolean {
   const isMixed =
     isKind(dish.listed, 'protein', 'vegetable', 'starch', 'dish', 'filled') &&
     !dish.listed.key.startsWith('salad');
-  const isSide = isKind(added, 'starch', 'bread', 'drink', 'treat', 'dish');
+  const isSide = isKind(added, 'starch', 'bread', 'drink', 'treat', 'dish', 'fruit');
   return isMixed && coversIngredients(dish) && !isPouredOver && !isSide && added.group !== 'sugars';
 }
 

@@ -159,6 +159,9 @@ function gramsOfUnit(
     const one = whole ?? gramsOfOne(listed, locale);
     return one === undefined || (one === typical && portion < one * MAX_PIECE_RATIO) ? portion : one;
   }
+  // A melon's piece is a chunk, but half of one is half of the melon.
+  const isShareOfFruit = unit === 'piece' && quantity < 1 && isKind(listed, 'fruit');
+  if (isShareOfFruit && listed.units.whole) return listed.units.whole;
   const slice = isSize(unit) && isPizza(listed) ? listed.units[unit] : undefined;
   if (slice && isSize(unit)) return slice * PIZZA_SLICES[unit];
   const plain = (unit === 'serving' ? undefined : gramsOfHouseholdUnit(unit, listed, locale)) ?? portion;

@@ -76,6 +76,8 @@ export function amountOf(tokens: readonly Token[]): Amount | null {
   const [count, ...others] = quantities.filter(({ value }) => value !== undefined);
   if (!count && !named && !size)
     return tokens.some((token) => is(token, 'article')) ? { quantity: 1, unit: null } : null;
+  // "Apple slices" says how it was cut, not how much.
+  if (!count && !size && named?.atoms.at(-1)?.text.endsWith('s') && named.unit !== 'glass') return null;
   const quantity = productOf([
     ...(count ? [count] : []),
     ...others.filter(({ value = 1 }) => value < 1 || count?.value === 1),

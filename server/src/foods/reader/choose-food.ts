@@ -112,7 +112,10 @@ export function chooseFood(
   const head = headOf(foods, lexicon);
   if (!head) return undefined;
   const wordsOf = (some: readonly Token[]): string[] => lexicon.contentWords(atomsIn(some));
-  const present = parts.filter((part) => part.role !== 'without');
+  const said = only(tokens, 'trait').map((token) => token.trait);
+  // A raw weight is the food's own, not that of a dish made of it.
+  const isUncooked = said.includes('raw') || said.includes('dry');
+  const present = isUncooked ? [] : parts.filter((part) => part.role !== 'without');
   const ownWords = new Set(wordsOf(tokens.filter((token) => is(token, 'food', 'trait', 'unknown', 'noise'))));
   const name = longestName(head, ownWords, new Set(wordsOf(present.map((part) => part.token))), lexicon);
   const isInName = (token: Token): boolean =>
@@ -120,7 +123,6 @@ export function chooseFood(
   const covered = new Set(present.filter((part) => isInName(part.token)));
   const describing = foods.filter((token) => token !== head && !isInName(token));
 
-  const said = only(tokens, 'trait').map((token) => token.trait);
   const lent = describing.flatMap(({ listed }): Trait[] =>
     isKind(listed, 'fat') ? ['withFat'] : traitsLentBy(listed),
   );

@@ -113,13 +113,24 @@ function onlyDescribes({ phrase, role }: CoursePart, dish: CatalogueFood, source
   const food = headFood(phrase, source.lexicon.language);
   if (role === 'without' || !food) return false;
   if (dish.group === 'sandwiches' && food.key.endsWith('patty')) return true;
-  if (isKind(dish, 'filled') && dish.group !== 'soups' && isKind(food, 'bread', 'starch')) {
+  if (
+    isKind(dish, 'filled') &&
+    dish.group !== 'soups' &&
+    !isOmelette(dish) &&
+    isKind(food, 'bread', 'starch')
+  ) {
     const isCounted = wordsOf(phrase).some((token) => is(token, 'number'));
     if (!isCounted && (phrase.joiner === 'on' || role === 'ingredient' || /^(tortilla|bun)/.test(food.key)))
       return true;
   }
   if (!isBare(phrase)) return false;
-  return food.key === 'water' || (role === 'ingredient' && isKind(dish, 'fruit')) || isAlreadyIn(dish, food);
+  const standsAlone =
+    phrase.joiner === 'and' && phrase.tokens.some((token) => is(token, 'article', 'determiner'));
+  return (
+    food.key === 'water' ||
+    (role === 'ingredient' && isKind(dish, 'fruit')) ||
+    (!standsAlone && isAlreadyIn(dish, food))
+  );
 }
 
 /** A dish whose parts all have amounts is those parts: "a sandwich of 60 g bread and 30 g ham". */

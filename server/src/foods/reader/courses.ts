@@ -1,3 +1,5 @@
+import { isMeasured } from '@tracker/core/foods/food-items';
+
 import { baseKeyOf, type CatalogueFood } from '../catalogue';
 import { hasPart, isAlreadyIn } from '../dish-parts';
 import { isKind } from '../food-kinds';
@@ -95,7 +97,8 @@ function leadingParts(
   const isPutOn = (phrase.joiner === 'on' || phrase.joiner === 'cookedIn') && course.parts.length === 0;
   const isReversed =
     isPutOn && isTopping(headFood(course.main, language)) && !isTopping(headFood(phrase, language));
-  return isReversed && headFood(phrase, language)?.key !== 'water'
+  const dish = headFood(phrase, language);
+  return isReversed && isKind(dish, 'drink', 'cereal', 'bread', 'starch') && dish?.key !== 'water'
     ? [{ phrase: course.main, role: 'addition' }]
     : undefined;
 }
@@ -104,6 +107,25 @@ function isAlternative(phrase: FoodPhrase, course: Course, language: Language): 
   const other = course.parts.at(-1)?.phrase ?? course.main;
   const group = headFood(phrase, language)?.group;
   return other?.closers[0] === 'or' && group !== undefined && group === headFood(other, language)?.group;
+}
+
+/** In "a taco with beef and lettuce, weighing 102 g" the weight is the taco's. */
+function withTrailingWeight(course: Course, language: Language): Course {
+  const { main, parts } = course;
+  const last = parts.at(-1);
+  if (!main || !last || !isBare(main) || !isKind(headFood(main, language), 'filled', 'dish')) return course;
+  const isWeightApart = only(last.phrase.later, 'unit').some(({ unit }) => isMeasured(unit));
+  const bare = { ...last.phrase, later: [] };
+  if (
+    !isWeightApart ||
+    last.phrase.hasLooseFigure ||
+    ![...parts.slice(0, -1).map((part) => part.phrase), bare].every(isBare)
+  )
+    return course;
+  return {
+    main: { ...main, later: [...main.later, ...last.phrase.later] },
+    parts: [...parts.slice(0, -1), { ...last, phrase: bare }],
+  };
 }
 
 export function coursesOf(phrases: readonly FoodPhrase[], lexicon: Lexicon): Course[] {
@@ -127,5 +149,5 @@ export function coursesOf(phrases: readonly FoodPhrase[], lexicon: Lexicon): Cou
     else if (course) course.parts.push({ phrase, role });
     else courses.push({ main: undefined, parts: [{ phrase, role }] });
   }
-  return courses;
+  return courses.map((course) => withTrailingWeight(course, language));
 }

@@ -19,7 +19,9 @@ function leadsInto(first: Phrase, second: Phrase, language: Language): boolean {
     (token, at) => is(token, 'article', 'link') || (is(token, 'unit') && is(first.tokens[at - 1], 'number')),
   );
   const [opening] = second.tokens;
-  const goesOn = isAdjective(opening, language) || (isName(opening) && opening.atoms.length > 1);
+  const goesOn =
+    isAdjective(opening, language) ||
+    (isName(opening) && (opening.atoms.length > 1 || is(first.tokens.at(-1), 'trait')));
   const isRecounted = second.tokens.some((token) => is(token, 'number', 'article', 'unit'));
   return language.locale === 'en' && isJoined && isOpen && hasAmount && goesOn && !isRecounted;
 }
@@ -39,7 +41,11 @@ export function joinDescriptions(phrases: readonly Phrase[], language: Language,
     if (last && leadsInto(last, phrase, language)) {
       last.tokens.push(...phrase.tokens);
       last.closers = phrase.closers;
-    } else if (last?.tokens.some(isName) && isAside(phrase, text)) {
+    } else if (
+      last &&
+      (last.tokens.some(isName) || is(last.tokens.at(-1), 'trait')) &&
+      isAside(phrase, text)
+    ) {
       // As plain words they can still complete a longer name, but they add no food.
       last.tokens.push(
         ...phrase.tokens.map((token): Token =>

@@ -50,3 +50,13 @@ export function rarityOf(word: string, language: Language): Rarity {
   if (forms.some((form) => words.common.has(form))) return 'common';
   return forms.some((form) => words.known.has(form)) ? 'known' : 'strange';
 }
+
+const dictionaries = new Map<Language, Buffer[]>();
+
+/** Asked only about a likely typo, so the lists stay as bytes, at a tenth of the memory of a set. */
+export function isInDictionary(spellings: readonly string[], language: Language): boolean {
+  const lists =
+    dictionaries.get(language) ?? (language.dictionaries ?? []).map((path) => readFileSync(resolve(path)));
+  dictionaries.set(language, lists);
+  return [...new Set(spellings)].some((word) => lists.some((list) => list.includes(`"${word}"`)));
+}

@@ -8,6 +8,8 @@ import { Lexicon } from './lexicon';
 export function ownLexicon(ownFoods: readonly FoodDraft[], language: Language): Lexicon {
   const lexicon = new Lexicon(language);
   for (const food of ownFoods) {
+    // Until it is renamed, a catalogue food may carry the loose words that first led to it.
+    if (food.origin === 'catalogue' && food.names.length === 0) continue;
     const listedNames = Object.values(catalogueFood(food.key)?.names ?? {});
     for (const name of [food.name, ...food.names]) {
       if (!listedNames.some((names) => names.includes(name)))

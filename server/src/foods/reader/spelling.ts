@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 import type { Atom } from './atoms';
 import type { Lexicon } from './lexicon';
-import { rarityOf } from './ordinary-words';
+import { isInDictionary, rarityOf } from './ordinary-words';
 
 const SHORTEST_CORRECTED = 5;
 const SHORTEST_WITH_ANY_SLIP = 8;
@@ -79,6 +79,8 @@ export function correctSpelling(
     if (script !== 'latin' || plain.length < SHORTEST_CORRECTED) return [atom];
     const isKnown = lexicon.vocabulary.has(plain) || lexicon.sensesOf(lexicon.stemOf(atom));
     if (isKnown || rarityOf(plain, lexicon.language) !== 'strange' || isKnownElsewhere(atom)) return [atom];
-    return respelled(plain, lexicon)?.map((word) => ({ ...atom, text: word, plain: word })) ?? [atom];
+    const words = respelled(plain, lexicon);
+    if (!words || (words.length === 1 && isInDictionary([atom.text, plain], lexicon.language))) return [atom];
+    return words.map((word) => ({ ...atom, text: word, plain: word }));
   });
 }

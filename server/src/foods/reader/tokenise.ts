@@ -40,14 +40,20 @@ function borrowedMeaning(atom: Atom, language: Language): Meaning | undefined {
     .find(isFoodMeaning);
 }
 
-function attempt(text: string, typed: Atom[], language: Language, ownFoods: readonly FoodDraft[]): Attempt {
+function attempt(
+  text: string,
+  typed: Atom[],
+  language: Language,
+  ownFoods: readonly FoodDraft[],
+  mendsTypos: boolean,
+): Attempt {
   const lexicon = lexiconOf(language);
   const own = ownLexicon(ownFoods, language);
   const isLatin = LATIN_LANGUAGES.includes(language);
   const hasEnglishWords = !isLatin && typed.some((atom) => atom.script === 'latin' && atom.text.length > 2);
   const isKnownElsewhere = (atom: Atom): boolean =>
     own.vocabulary.has(atom.plain) || borrowedMeaning(atom, language) !== undefined;
-  const atoms = isLatin ? correctSpelling(typed, lexicon, isKnownElsewhere) : typed;
+  const atoms = isLatin && mendsTypos ? correctSpelling(typed, lexicon, isKnownElsewhere) : typed;
   const found = matchWords(atoms, hasEnglishWords ? [own, lexicon, lexiconOf(ENGLISH)] : [own, lexicon]);
   const matches = isLatin ? found : dropScraps(found, text);
   const words = matches.filter(
@@ -72,6 +78,12 @@ function pickMeaning(
   const food = meanings.find(isFoodMeaning);
   const unit = meanings.find(({ role }) => role === 'unit');
   if (unit && before?.role === 'number' && isCjk(following[0]?.atoms[0]?.script ?? 'han')) return unit;
+  if (food && first?.role === 'noise') {
+    // "Dessert" is a food in "had dessert", and a time in "for dessert".
+    const isObject =
+      before === undefined || ['article', 'number', 'have', 'eat', 'and'].includes(before.role);
+    return isObject && (following.length === 0 || following[0]?.meanings[0]?.role === 'end') ? food : first;
+  }
   if (!food || (first?.role !== 'unit' && first?.role !== 'trait' && first?.role !== 'size')) return first;
   const next = following.find((match) => !['link', 'trait'].includes(match.meanings[0]?.role ?? ''));
   return isFoodMeaning(before) || isFoodMeaning(next?.meanings[0]) ? first : food;
@@ -111,10 +123,12 @@ function unknownMeaning({ atoms }: Match, language: Language): Meaning {
 export function tokenise(text: string, locale: Locale, ownFoods: readonly FoodDraft[]): Tokenised {
   const atoms = atomsOf(text);
   const [likeliest, ...others] = likelyLanguages(atoms, locale);
-  let best = attempt(text, atoms, likeliest, ownFoods);
+  let best = attempt(text, atoms, likeliest, ownFoods, true);
   for (const language of others) {
-    if (best.foreignShare <= FOREIGN_SHARE) break;
-    const other = attempt(text, atoms, language, ownFoods);
+    const hasFood = best.matches.some((match) => isFoodMeaning(match.meanings[0]));
+    if (best.foreignShare <= (hasFood || atoms.length === 1 ? FOREIGN_SHARE : 0)) break;
+    // Mended, a rare word of one language would pass for a food of another.
+    const other = attempt(text, atoms, language, ownFoods, false);
     if (other.foreignShare < best.foreignShare / 2) best = other;
   }
   const tokens: Token[] = [];

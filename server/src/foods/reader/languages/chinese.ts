@@ -107,7 +107,7 @@ export const SIMPLIFIED_CHINESE: Language = {
     whole: '全脂',
     lowFat: '低脂',
     fatFree: '脱脂, 零脂',
-    light: '低卡, 低糖, 微糖, 半糖, 少糖',
+    light: '低卡, 低糖, 微糖, 半糖, 少糖, (三|五|七)分(糖|甜)',
     diet: '零度, 零卡',
     unsweetened: '无糖, 不加糖, 没加糖, 不放糖',
     sweetened: '全糖, 含糖, 甜',

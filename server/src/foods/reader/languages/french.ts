@@ -12,10 +12,11 @@ export const FRENCH: Language = {
   spellings: { yogourt: 'yaourt', yogourts: 'yaourt', yoghourt: 'yaourt' },
   notNouns: /(?:ée?s?|er|ir|ment|ai[st]|aient|ant|eux|euse|ons|ez|tion|ble|ique)$/,
   commonWords: 'french',
+  dictionaries: ['an-array-of-french-words/index.json'],
   words: {
-    and: 'et, puis, plus, ainsi que, ensuite, aussi, accompagné(|e) (de|d), suivi(|e) (de|d)',
+    and: 'et, and, puis, plus, ainsi que, ensuite, aussi, accompagné(|e) (de|d), suivi(|e) (de|d)',
     or: 'ou, ni',
-    with: 'avec, (nappé|garni|arrosé|tartiné|saupoudré|fourré)(|e) (de|d), servi(|e) avec',
+    with: 'avec, with, (nappé|garni|arrosé|tartiné|saupoudré|fourré)(|e) (de|d), servi(|e) avec',
     on: 'sur',
     cookedIn: 'dans, (fait|préparé|cuit)(|e) (avec|dans), composé(|e) (de|d), à base (de|d)',
     without: 'sans, pas (de|d), au lieu (de|d|du), à la place (de|d|du)',

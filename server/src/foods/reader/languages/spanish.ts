@@ -15,10 +15,11 @@ export const SPANISH: Language = {
   notNouns:
     /(?:ad[oa]s?|id[oa]s?|ndo|[ií]sim[oa]s?|mente|[aei]r(?:me|se|lo|la)?|aba|ía|[éíó]|mos|ron|os[oa]s?|ción|ble)$/,
   commonWords: 'spanish',
+  dictionaries: ['an-array-of-spanish-words/index.json'],
   words: {
-    and: 'y, e, más, además (|de), también, luego, después, junto (con|a), acompañad(o|a) (de|con|por), seguid(o|a) de',
+    and: 'y, and, e, más, además (|de), también, luego, después, junto (con|a), acompañad(o|a) (de|con|por), seguid(o|a) de',
     or: 'o, u, ni',
-    with: 'con, c/, (untad|cubiert|bañad|aliñad|aderezad|endulzad|servid|rellen)(o|a) (con|de|en)',
+    with: 'con, with, c/, (untad|cubiert|bañad|aliñad|aderezad|endulzad|servid|rellen)(o|a) (con|de|en)',
     on: 'sobre, encima de',
     cookedIn: 'en, (hech|preparad|cocinad)(o|a) (con|en|de)',
     without: 'sin, en (vez|lugar) de, nada de',
