@@ -22,7 +22,7 @@ export function trimSpan(text: string, span: Span): Span {
 }
 
 /** Splits at punctuation, and at `joiners` such as "but", which belong to neither side. */
-export function splitClauses(whole: FoldedText, joiners?: Cues): Clause[] {
+export function splitClauses(whole: FoldedText, joiners?: Pick<Cues, 'findAll'>): Clause[] {
   const marks = Array.from(whole.key.matchAll(PUNCTUATION), ({ 0: mark, index }) => ({
     start: index,
     end: index + mark.length,

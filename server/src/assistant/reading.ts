@@ -85,6 +85,14 @@ export interface UsualToSave {
 /** A message that asks for nothing. `noMeal` speaks of food that the user did not eat. */
 export type Remark = 'greeting' | 'thanks' | 'farewell' | 'okay' | 'noMeal' | 'nothingToChange';
 
+export interface MenuDish {
+  /** As printed. */
+  name: string;
+  foods: FoodMention[];
+  /** What the menu says it contains, beyond those foods. */
+  dietTags: DietTag[];
+}
+
 /**
  * What a message means. The built-in reader and the model reader both give one. An answer to the
  * assistant's question is read together with the message that raised it, into the meal that both describe.
@@ -98,6 +106,9 @@ export interface Reading {
   revision: Revision | null;
   saveUsual: UsualToSave | null;
   remark: Remark | null;
+  menu?: MenuDish[];
+  /** A model's own words as markdown, where no rule has an answer. */
+  freeReply?: { text: string; usedMemoryIds: string[] };
 }
 
 export const EMPTY_READING: Reading = {
