@@ -12,6 +12,7 @@ import { localSignInRoutes } from './accounts/local-sign-in';
 import { tokenRoutes } from './accounts/token-routes';
 import type { AppStore } from './billing/app-store';
 import { appStoreNotificationRoutes, appStorePurchaseRoutes } from './billing/app-store-routes';
+import { modelReaderOf } from './assistant/model-reader/model-reader';
 import { chatRoutes } from './assistant/routes';
 import { localBillingRoutes } from './billing/local-billing';
 import { allowanceRoutes } from './billing/allowance-routes';
@@ -51,7 +52,7 @@ function signedInRoutes(services: Services, { apple, appStore }: Vendors): Hono<
   routes.use(authenticate(services));
   if (settings.requestsPerMinute > 0) routes.use(limitAccountRate(settings.requestsPerMinute));
   routes.route('/', syncRoutes(services));
-  routes.route('/', chatRoutes(services));
+  routes.route('/', chatRoutes(services, services.model && modelReaderOf(services.model)));
   routes.route('/', allowanceRoutes(services));
   routes.route('/', accountRoutes(services, apple));
   if (appStore) routes.route('/', appStorePurchaseRoutes(services, appStore));

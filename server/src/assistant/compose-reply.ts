@@ -8,6 +8,9 @@ import { answerMeals } from './meals/answer-meals';
 import { saveUsual } from './meals/save-usual';
 import { tell } from './meals/sentences/tell';
 import { applyMemory } from './memory/apply-memory';
+import { answerMenu } from './photos/answer-menu';
+import { needsSight } from './photos/photo-checks';
+import { photoSentence } from './photos/photo-sentences';
 import { answerQuestion } from './questions/answer-question';
 import type { Reading } from './reading';
 import { concernReply } from './safety/concern-reply';
@@ -36,17 +39,22 @@ function userMessage({ request }: Turn): Draft<'chatMessage'> {
 
 /** All that answering a message writes: it, the reply, the card, memory and usuals. Null if it says nothing. */
 export function composeReply(turn: Turn, reading: Reading): Changes | null {
-  const { concern, question, remark } = reading;
+  const { concern, question, remark, menu, freeReply } = reading;
   const meals = answerMeals(turn, reading);
   const saved = reading.saveUsual && saveUsual(turn, reading.saveUsual, meals.card);
   const memory = applyMemory(turn, reading.memory);
-  const answer = question && answerQuestion(turn, question, meals.card?.entries ?? []);
+  const answer = menu
+    ? answerMenu(turn, menu)
+    : question && answerQuestion(turn, question, meals.card?.entries ?? []);
   const warning = concern ? concernReply(concern, voiceOf(turn)) : '';
   const text =
     joinParagraphs([warning, meals.text, saved?.text ?? '', memory.text, answer?.text ?? '']) ||
+    freeReply?.text ||
     (remark && tell(turn, remark));
   if (!text) return null;
 
+  // A reply about memory may quote, repeat or take back any item.
+  const heldIds = turn.account.memory.map(({ id }) => id);
   const asked = userMessage(turn);
   const reply: Draft<'chatMessage'> = {
     ...asked,
@@ -56,7 +64,7 @@ export function composeReply(turn: Turn, reading: Reading): Changes | null {
     replyTo: asked.id,
     cardId: meals.card?.id ?? null,
     learned: memory.learned,
-    usedMemoryIds: answer?.usedMemoryIds ?? [],
+    usedMemoryIds: memory.text ? heldIds : ((answer ?? freeReply)?.usedMemoryIds ?? []),
     savedUsuals: saved?.savedUsuals ?? [],
     suggestions: answer?.suggestions ?? [],
     choices: [...meals.choices, ...(saved?.choices ?? [])],
@@ -81,6 +89,8 @@ export function replyFrom(rows: readonly SyncRow[], messageId: string): Reply {
   return { text, proposedEntries, learned, referral, failed: false };
 }
 
-export function failureReply(turn: Turn): Reply {
-  return { text: tell(turn, 'failed'), proposedEntries: [], learned: [], referral: false, failed: true };
+export function failureReply(turn: Turn, hasModel = false): Reply {
+  const canSee = hasModel && turn.account.preferences.modelConsent === 'granted';
+  const text = needsSight(turn.request) && !canSee ? photoSentence(turn, 'needsModel') : tell(turn, 'failed');
+  return { text, proposedEntries: [], learned: [], referral: false, failed: true };
 }

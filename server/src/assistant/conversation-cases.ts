@@ -4,6 +4,7 @@ import type { Locale } from '@tracker/core/records/vocabulary';
 
 import type { Reply } from './compose-reply';
 import { Conversation } from './conversation';
+import type { Speaker } from './model-reader/configured-speaker';
 
 /** What a reply must hold. docs/assistant.md explains each key. */
 interface Expectation {
@@ -58,19 +59,39 @@ function describe({ proposedEntries, text }: Reply): string {
   return entries.join('; ') || JSON.stringify(text);
 }
 
-/** Plays a case in a new account. Null when every turn meets its expectation, else the first that does not. */
-export function firstMiss({ lang, usuals, turns }: ConversationCase): string | null {
+function accountFor({ lang, usuals }: ConversationCase): Conversation {
   const conversation = new Conversation({ locale: lang });
   for (const usual of usuals) conversation.add('usualMeal', usual);
-  for (const [position, { say, expect = {}, confirm }] of turns.entries()) {
-    const reply = conversation.say(say);
-    const unmet = unmetKeys(expect, reply);
-    if (unmet.length > 0) {
-      const said = turns.slice(0, position + 1).map((turn) => turn.say);
-      const wanted = unmet.map((key) => `${key} ${JSON.stringify(expect[key as keyof Expectation])}`);
-      return `${said.join(' → ')}: wanted ${wanted.join(', ')}; got ${describe(reply)}`;
-    }
+  return conversation;
+}
+
+function missAt({ turns }: ConversationCase, position: number, reply: Reply): string | null {
+  const expect = turns[position]?.expect ?? {};
+  const unmet = unmetKeys(expect, reply);
+  if (unmet.length === 0) return null;
+  const said = turns.slice(0, position + 1).map((turn) => turn.say);
+  const wanted = unmet.map((key) => `${key} ${JSON.stringify(expect[key as keyof Expectation])}`);
+  return `${said.join(' → ')}: wanted ${wanted.join(', ')}; got ${describe(reply)}`;
+}
+
+/** Plays a case in a new account. Null when every turn meets its expectation, else the first that does not. */
+export function firstMiss(played: ConversationCase): string | null {
+  const conversation = accountFor(played);
+  for (const [position, { say, confirm }] of played.turns.entries()) {
+    const miss = missAt(played, position, conversation.say(say));
+    if (miss) return miss;
     if (confirm) conversation.confirm();
+  }
+  return null;
+}
+
+/** `firstMiss` with a model, which may fail to put up the card that a turn confirms. */
+export async function firstMissWith(speak: Speaker, played: ConversationCase): Promise<string | null> {
+  const conversation = accountFor(played);
+  for (const [position, { say, confirm }] of played.turns.entries()) {
+    const miss = missAt(played, position, await speak(conversation, say));
+    if (miss) return miss;
+    if (confirm && conversation.rows('card').length > 0) conversation.confirm();
   }
   return null;
 }

@@ -13,12 +13,15 @@ import { readMessage } from './built-in/read-message';
 import { composeReply, failureReply, replyFrom } from './compose-reply';
 import { loadTurn } from './load-turn';
 import { needsModel, type ModelReader } from './model-seam';
+import { checkPhoto } from './photos/photo-checks';
+import { readMenu } from './photos/read-menu';
 import type { Reading } from './reading';
 
 interface Call {
   userId: string;
   request: ChatRequest;
   now: Date;
+  hasModel: boolean;
 }
 
 interface Deferred {
@@ -49,7 +52,11 @@ async function answerWith(
   const { userId, request, now } = call;
   const changes = reading && composeReply(turn, reading);
   if (!changes) {
-    return { ...failureReply(turn), rows: [], allowance: await readAllowance(transaction, userId, now) };
+    return {
+      ...failureReply(turn, call.hasModel),
+      rows: [],
+      allowance: await readAllowance(transaction, userId, now),
+    };
   }
   const allowance = await spendAllowance(transaction, userId, costOf(request), now);
   const rows = await writeChanges(transaction, userId, changes, now);
@@ -79,9 +86,10 @@ function answer(
 export function chatRoutes({ database, now }: Services, modelReader?: ModelReader): Hono<AppEnv> {
   return new Hono<AppEnv>().post('/chat', async (context) => {
     const request = await readBody(context, chatRequestSchema);
-    const call = { userId: context.var.userId, request, now: now() };
+    checkPhoto(request);
+    const call = { userId: context.var.userId, request, now: now(), hasModel: modelReader !== undefined };
     const first = await answer(database, call, (turn) => {
-      const reading = readMessage(turn);
+      const reading = request.kind === 'menu' ? readMenu(turn) : readMessage(turn);
       if (!modelReader || !needsModel(turn, reading)) return { reading };
       return { deferred: () => modelReader(turn, reading) };
     });

@@ -25,7 +25,7 @@ function dataMessage({ data, jpeg }: Pick<ModelTask<unknown, unknown>, 'data' | 
 
 function systemText(instructions: string, schema: z.ZodType): string {
   // llama.cpp enforces the schema but never shows it to the model.
-  const shape = JSON.stringify(z.toJSONSchema(schema));
+  const shape = JSON.stringify(z.toJSONSchema(schema, { reused: 'ref' }));
   return `${instructions}\n\nAnswer with one JSON object that fits this schema:\n${shape}`;
 }
 
