@@ -12,12 +12,22 @@ export function dayToDate(day: string): Date {
   return new Date(`${day}T12:00:00`);
 }
 
+let lastZoned = { key: '', date: new Date(0) };
+
+/** Converting is slow, and one instant is usually asked about several times in a row. */
+function zoned(instant: string | Date, timeZone: string): Date {
+  const date = new Date(instant);
+  const key = `${date.getTime()} ${timeZone}`;
+  if (key !== lastZoned.key) lastZoned = { key, date: toZonedTime(date, timeZone) };
+  return lastZoned.date;
+}
+
 export function localDay(instant: string | Date, timeZone: string): string {
-  return lightFormat(toZonedTime(new Date(instant), timeZone), DAY_FORMAT);
+  return lightFormat(zoned(instant, timeZone), DAY_FORMAT);
 }
 
 export function localClock(instant: string | Date, timeZone: string): string {
-  return lightFormat(toZonedTime(new Date(instant), timeZone), 'HH:mm');
+  return lightFormat(zoned(instant, timeZone), 'HH:mm');
 }
 
 export function instantAt(day: string, clock: string, timeZone: string): string {

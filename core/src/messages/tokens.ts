@@ -1,28 +1,31 @@
 import type { Span } from '../text/cues';
 import type { Language } from './language';
-import { lexiconOf, type Meaning } from './lexicon';
+import { lexiconOf, type LexiconEntry, type Meaning } from './lexicon';
 import { findPhrases } from './phrases';
 import type { TimeHint } from './when';
 
 export type Token = Span & Meaning;
 
+const WORD = /[\p{L}\p{N}]+/gu;
+const CLAIMED = '\0';
+
 /** Splits a message into the phrases that the lexicon knows, longest first, and the words between. */
 export function tokenise(key: string, language: Language): Token[] {
-  const found = lexiconOf(language).flatMap((entry) =>
-    findPhrases(key, entry.phrases).map((span) => ({ ...span, entry })),
-  );
-  found.sort((a, b) => b.end - b.start - (a.end - a.start));
-  const unclaimed = key.split('');
-  const claimed = new Uint8Array(key.length);
-  const tokens: Token[] = [];
-  for (const { start, end, entry } of found) {
-    if (claimed.subarray(start, end).includes(1)) continue;
-    claimed.fill(1, start, end);
-    unclaimed.fill(' ', start, end);
-    tokens.push({ start, end, ...entry.read(key.slice(start, end)) });
+  const found: { span: Span; entry: LexiconEntry }[] = [];
+  for (const entry of lexiconOf(language)) {
+    for (const span of findPhrases(key, entry.phrases)) found.push({ span, entry });
   }
-  for (const { index, 0: word } of unclaimed.join('').matchAll(/[\p{L}\p{N}]+/gu)) {
-    tokens.push({ start: index, end: index + word.length, kind: 'word' });
+  found.sort((a, b) => b.span.end - b.span.start - (a.span.end - a.span.start));
+  const unclaimed = key.split('');
+  const tokens: Token[] = [];
+  for (const { span, entry } of found) {
+    if (unclaimed.slice(span.start, span.end).includes(CLAIMED)) continue;
+    unclaimed.fill(CLAIMED, span.start, span.end);
+    tokens.push(Object.assign(span, entry.read(key.slice(span.start, span.end))));
+  }
+  const rest = unclaimed.join('');
+  for (let word = WORD.exec(rest); word; word = WORD.exec(rest)) {
+    tokens.push({ start: word.index, end: WORD.lastIndex, kind: 'word' });
   }
   return tokens.sort((a, b) => a.start - b.start);
 }

@@ -1,7 +1,7 @@
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 
 // Part of the stored format: changing it would give every Food a twin.
-const NAMESPACE = '6f1c0d52-8a0b-4f6e-9d3c-5b7e2a94c1d8';
+const NAMESPACE = parse('6f1c0d52-8a0b-4f6e-9d3c-5b7e2a94c1d8');
 
 /** The same parts give the same id on every device and on the server. */
 export function derivedId(...parts: (string | number)[]): string {

@@ -55,7 +55,9 @@ function savedNames(usual: Usual, language: Language): SavedName[] {
     const folded = foldText(name).key;
     const [owner] = findPhrases(folded, MESSAGE_WORDS[language].mine);
     const spellings = owner?.start === 0 ? [folded, folded.slice(owner.end)] : [folded];
-    return spellings.map(nameKeys).map((keys) => ({ usual, name, keys, key: keys.join('') }));
+    return spellings
+      .map((spelling) => piecesOf(spelling).map(({ key }) => key))
+      .map((keys) => ({ usual, name, keys, key: keys.join('') }));
   });
 }
 
@@ -94,14 +96,25 @@ function matchesFrom(pieces: Piece[], first: number, saved: SavedName, text: str
   return matches;
 }
 
-/** Where the message spells a usual's name or alias, exact and longer matches first. They may overlap. */
-export function findNames({ text, key: folded, language }: Message, usuals: readonly Usual[]): NameMatch[] {
-  if (usuals.length === 0) return [];
-  // A slip in the first letter is rare, and often makes another food: toast, roast.
+// One message is searched several times, always with the same list.
+const indexes = new WeakMap<readonly Usual[], { language: Language; byInitial: Map<string, SavedName[]> }>();
+
+/** A slip in the first letter is rare, and often makes another food: toast, roast. */
+function namesByInitial(usuals: readonly Usual[], language: Language): Map<string, SavedName[]> {
+  const known = indexes.get(usuals);
+  if (known?.language === language) return known.byInitial;
   const byInitial = new Map<string, SavedName[]>();
   for (const saved of usuals.flatMap((usual) => savedNames(usual, language))) {
     byInitial.set(saved.key.charAt(0), [...(byInitial.get(saved.key.charAt(0)) ?? []), saved]);
   }
+  indexes.set(usuals, { language, byInitial });
+  return byInitial;
+}
+
+/** Where the message spells a usual's name or alias, exact and longer matches first. They may overlap. */
+export function findNames({ text, key: folded, language }: Message, usuals: readonly Usual[]): NameMatch[] {
+  if (usuals.length === 0) return [];
+  const byInitial = namesByInitial(usuals, language);
   const pieces = piecesOf(folded);
   const overshoot = (match: NameMatch): number => Math.abs(match.end - match.start - match.name.length);
   return pieces

@@ -1,7 +1,7 @@
 import type { ChatRequest } from '../api/chat';
 import { mealFromItems } from '../cards/meal';
 import { nutrientOverLimit } from '../diary/nutrition';
-import { parseMessage } from '../messages/message';
+import { parseMessage, type Message } from '../messages/message';
 import { overlaps } from '../messages/phrases';
 import { timeHints, type Token } from '../messages/tokens';
 import { eatenAtFor, whenOf, type When } from '../messages/when';
@@ -29,12 +29,12 @@ function hasOneTime(tokens: Token[]): boolean {
 
 /** Reads a message that holds usuals, their counts and a time, and nothing that could change its sense. */
 export function readPlainReference(
+  message: Message,
   request: ChatRequest,
   usuals: readonly Usual[],
   entries: readonly Meal[],
 ): PlainReference | null {
   if (usuals.length === 0 || (request.kind ?? 'chat') !== 'chat') return null;
-  const message = parseMessage(request.text, request.locale);
   if (/[?¿]/.test(message.text) || message.tokens[0]?.kind === 'joiner') return null;
   const references = findReferences(message, usuals, ({ by }) => by === 'name' || by === 'habit');
   const rest = message.tokens.filter((token) => !references.some(({ named }) => overlaps(named, token)));
@@ -65,7 +65,7 @@ export function usualCardFor(
   usuals: readonly Usual[],
   entries: readonly Meal[],
 ): Draft<'card'> | null {
-  const reference = readPlainReference(request, usuals, entries);
+  const reference = readPlainReference(parseMessage(request.text, request.locale), request, usuals, entries);
   if (!reference) return null;
   const items = reference.servings.flatMap(({ usual, times }) => usualItems(usual, times));
   const eatenAt = eatenAtFor(reference.when, request);

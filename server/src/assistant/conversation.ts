@@ -1,7 +1,6 @@
 import type { ChatRequest } from '@tracker/core/api/chat';
 import { confirmCard, discardCard } from '@tracker/core/cards/confirm';
 import { localDay } from '@tracker/core/diary/days';
-import { replyIdFor } from '@tracker/core/records/ids';
 import { readPreferences } from '@tracker/core/records/preference-rows';
 import {
   TABLE_FIELDS,
@@ -95,9 +94,9 @@ export class Conversation {
     this.sent += 1;
     const changes = composeReply(turn, reading ?? readMessage(turn));
     if (!changes) return failureReply(turn);
-    this.write(changes);
-    const message = this.rows('chatMessage').find(({ id }) => id === replyIdFor(turn.request.id));
-    return { ...replyFrom([...this.stored.values()], turn.request.id), message };
+    const rows = this.write(changes);
+    const message = rows.find((row): row is ChatMessage => 'replyTo' in row && row.replyTo !== null);
+    return { ...replyFrom([...rows, ...this.rows('card')], turn.request.id), message };
   }
 
   latestCard(): Card {

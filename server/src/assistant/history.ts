@@ -5,6 +5,7 @@ import type { Turn } from './account-view';
 
 /** The cards before this message, newest first. The device may already have made this one's and later ones'. */
 export function earlierCards({ request, account }: Turn): Card[] {
+  if (account.cards.length === 0) return [];
   const ownId = cardIdFor(request.id);
   const positions = new Map(account.messages.map((message, position) => [message.cardId, position]));
   const positionOf = (card: Card): number => positions.get(card.id) ?? -1;

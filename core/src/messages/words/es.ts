@@ -11,7 +11,7 @@ export const ES: MessageWords = {
   mine: 'mis?',
   filler: `yo, me, he, acabo de, ya, comí, comido, comer, tomé, tomado, tomar, tomarme, comerme, bebí, bebido, el, la,
     los, las, lo, unos, unas, apunta(me)?, anota(me)?, registra, pon(me)?, por favor, porfa, gracias, hola, vale,
-    ahora, por, de postre, entero, entera`,
+    ahora, por, de postre, pedido, entero, entera`,
   grammar: `es, era, eran, fue, fueron, son, eso, esto, que, no, sin, pero, solo, en, a, para, después, antes, tras,
     también, añade, agrega, quita, borra, cambia, mejor, perdón, sino, o, se, bueno, pedí, vez, lugar, realidad`,
   link: 'de, del, al',

@@ -30,6 +30,9 @@ export function adjustment(
     item?.origin === 'stated' ? null : (item?.unit ?? null),
     item?.quantity,
   );
+  if (stated && cues.has('each') && (amount?.quantity ?? 1) === 1) {
+    return { kind: 'adjust', items, amount: null, stated: { ...stated, per: 'each' } };
+  }
   const isRelative = amount && !amount.unit && !stated && (amount.quantity < 1 || cues.has('multiple'));
   return isRelative
     ? { kind: 'scale', items, times: amount.quantity }

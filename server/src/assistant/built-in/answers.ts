@@ -12,6 +12,7 @@ import { findTarget } from '../meals/targets';
 import { EMPTY_READING, type MealPart, type Reading } from '../reading';
 import { figureIn, withUnit, type Figure } from './figures';
 import { mentionsOf } from './parts';
+import { MOST_STRAY_WORDS } from './relevance';
 import { foodsIn, isPlaced, numbersIn, tokensOf, without } from './texts';
 import { TALK_WORDS } from './words/all';
 
@@ -19,7 +20,6 @@ type Read = (turn: Turn) => Reading;
 
 const QUESTION_OPEN_MINUTES = 12 * 60;
 const LONGEST_ANSWER = 80;
-const MOST_STRAY_WORDS = 3;
 
 interface Choice {
   index: number;
@@ -82,12 +82,11 @@ function answerChoice(message: Message, reply: ChatMessage, earlier: Reading, tu
 }
 
 function bareFigure(message: Message, turn: Turn): Figure | null {
+  const isShort =
+    tokensOf(message, 'word').length <= MOST_STRAY_WORDS && tokensOf(message, 'time').length === 0;
+  if (!isShort || tokensOf(message, 'number', 'measure').length === 0) return null;
   const mentions = foodsIn(message.text, message.language, turn);
-  const isBare =
-    !mentions.some(isPlaced) &&
-    tokensOf(message, 'word').length <= MOST_STRAY_WORDS &&
-    tokensOf(message, 'time').length === 0;
-  return isBare ? figureIn(message, mentions) : null;
+  return mentions.some(isPlaced) ? null : figureIn(message, mentions);
 }
 
 /** After "give me a rough figure", any bare number is kcal. */

@@ -8,6 +8,7 @@ import type { Cues, Span } from '@tracker/core/text/cues';
 import type { Turn } from '../account-view';
 import { latestTarget, type Target } from '../meals/targets';
 import type { Edit, Reading, Revision } from '../reading';
+import { withoutOtherTalk } from './eaten';
 import { hasCue, namedParts, readInstructions, type Instruction } from './instructions';
 import { editsFor } from './item-edits';
 import { matchesOf, matchPart } from './item-matches';
@@ -95,32 +96,42 @@ function removeDenied(message: Message, target: Target, turn: Turn): Revision | 
   const denials = [eating.skipped, eating.retracted, correction.denied].flatMap((cues) =>
     cues.findAll(message.key),
   );
-  if (denials.length === 0 || newTime(message, target, turn)) return null;
+  const wentToOthers = eating.others.test(message.key) && !eating.shared.test(message.key);
+  if (
+    (denials.length === 0 && !wentToOthers) ||
+    eating.harmless.test(message.key) ||
+    newTime(message, target, turn)
+  )
+    return null;
   const matches = readOccasion(without(message, denials), turn)
     .parts.map((part) => matchPart(part, target, turn))
     .filter(
       ({ part, likeness }) => likeness || part.kind !== 'food' || part.mention.food.kind !== 'unplaced',
     );
-  if (matches.length === 0 || matches.some(({ likeness }) => likeness !== 'same')) return null;
+  const isAll = new Set(matches.flatMap(({ items }) => items)).size === target.items.length;
+  // "My son had pizza too" and "no more pizza for me" do not take back the whole meal.
+  if (matches.length === 0 || isAll || matches.some(({ likeness }) => likeness !== 'same')) return null;
   return { target: target.ref, edits: [{ kind: 'remove', items: matches.flatMap(({ items }) => items) }] };
 }
 
 /** A change to the last card or to a logged entry. Null when the message is something else. */
 export function readCorrection(
-  message: Message,
+  whole: Message,
   turn: Turn,
 ): Partial<Pick<Reading, 'revision' | 'remark'>> | null {
-  if (message.text.length > LONGEST_CORRECTION || tokensOf(message, 'same').length > 0) return null;
+  if (whole.text.length > LONGEST_CORRECTION || tokensOf(whole, 'same').length > 0) return null;
   const target = latestTarget(turn);
+  const { cancel, erase } = TALK_WORDS[whole.language].correction;
+  const mayErase = erase.test(whole.key);
+  if (!target && turn.account.entries.length === 0 && !mayErase && !cancel.test(whole.key)) return null;
+  const message = withoutOtherTalk(whole);
   if (isCancelling(message, turn)) {
     return target ? { revision: { target: target.ref, edits: [{ kind: 'cancel' }] } } : { remark: 'okay' };
   }
-  const mayErase = TALK_WORDS[message.language].correction.erase.test(message.key);
-  if (!target && turn.account.entries.length === 0 && !mayErase) return null;
 
   const instructions = readInstructions(message, turn);
   const revision =
-    (target && (reviseTarget(message, instructions, target, turn) ?? removeDenied(message, target, turn))) ??
+    (target && (reviseTarget(message, instructions, target, turn) ?? removeDenied(whole, target, turn))) ??
     reviseOlderEntry(message, instructions, turn);
   if (revision) return { revision };
   const isOnlyErasing = instructions.every((each) => each.cues.has('erase') && namedParts(each).length <= 1);

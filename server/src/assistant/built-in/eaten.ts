@@ -1,13 +1,12 @@
 import type { Message } from '@tracker/core/messages/message';
 import { overlaps } from '@tracker/core/messages/phrases';
-import { splitClauses, type Clause } from '@tracker/core/text/clauses';
-import type { Span } from '@tracker/core/text/cues';
+import type { Clause } from '@tracker/core/text/clauses';
 
 import type { FoodMention } from '../../foods/mention';
 import type { Turn } from '../account-view';
 import type { Reading } from '../reading';
 import { readConcern } from '../safety/read-concern';
-import { parseMessage } from '../wording/grammar';
+import { isWordedAsQuestion, splitAt } from '../wording/grammar';
 import { foodsIn, isPlaced, without } from './texts';
 import { TALK_WORDS } from './words/all';
 import type { EatingWords } from './words/talk-words';
@@ -35,19 +34,14 @@ type FoodsOf = (clause: Clause) => FoodMention[];
 type Context = Pick<Reading, 'concern' | 'question'>;
 
 function clausesOf(message: Message, { opening, closing }: EatingWords): Clause[] {
-  const findAll = (key: string): Span[] =>
-    [...opening.findAll(key).map(({ start }) => start), ...closing.findAll(key).map(({ end }) => end)].map(
-      (place) => ({ start: place, end: place }),
-    );
-  return splitClauses(message, { findAll });
+  return splitAt(message, opening, closing);
 }
 
 function verdictOn(clause: Clause, message: Message, words: EatingWords): Verdict {
   const key = words.harmless.erase(clause.key);
   const saysAte = words.ate.test(key);
   if (!words.request.test(key)) {
-    const isWordedAsQuestion = parseMessage(clause.text, message.language).isAsked;
-    if (isWordedAsQuestion || (clause.isAsked && !saysAte)) return 'asked';
+    if (isWordedAsQuestion(clause.key, message.language) || (clause.isAsked && !saysAte)) return 'asked';
   }
   if (words.others.test(key) && !words.shared.test(key)) return 'others';
   if (words.skipped.test(key)) return 'skipped';
@@ -143,7 +137,11 @@ export function withoutOtherTalk(message: Message): Message {
     const isInstruction = [correction.fix, correction.erase, correction.swap, correction.cancel].some(
       (cues) => cues.test(clause.key),
     );
-    return verdict === 'others' || ((verdict === 'asked' || verdict === 'planned') && !isInstruction);
+    return (
+      verdict === 'others' ||
+      (verdict === 'aside' && !isInstruction) ||
+      ((verdict === 'asked' || verdict === 'planned') && !isInstruction)
+    );
   };
   return without(message, clausesOf(message, eating).filter(isOtherTalk), ',');
 }

@@ -22,8 +22,8 @@ export interface Instruction {
 }
 
 // In this order, so that "no wait" is not a removal and "delete that" names no item.
-const TAKEN_OUT: readonly Cue[] = ['swap', 'withIt', 'itWas', 'fix', 'erase', 'leftOver', 'remove', 'also'];
-const LEFT_IN: readonly Cue[] = ['is', 'more', 'multiple', 'fresh', 'only'];
+const TAKEN_OUT: readonly Cue[] = ['swap', 'withIt', 'also', 'itWas', 'fix', 'erase', 'leftOver', 'remove'];
+const LEFT_IN: readonly Cue[] = ['is', 'more', 'multiple', 'fresh', 'only', 'each'];
 
 interface CuedClause extends Span {
   cues: Set<Cue>;
@@ -90,7 +90,9 @@ function grouped(clauses: CuedClause[]): CuedClause[][] {
 }
 
 export function readInstructions(message: Message, turn: Turn): Instruction[] {
-  const groups = grouped(clausesOf(message, TALK_WORDS[message.language].correction));
+  const clauses = clausesOf(message, TALK_WORDS[message.language].correction);
+  if (/^[+&]/.test(message.key)) clauses[0]?.cues.add('also');
+  const groups = grouped(clauses);
   const bare = without(
     message,
     groups.flat().flatMap(({ spans }) => spans),

@@ -75,6 +75,7 @@ export function readOccasion(message: Message, turn: Turn): MealReading {
   return { when, parts: attachFigures([...parts, ...foodsBetween(references.at(-1)?.end ?? 0)]) };
 }
 
+/** Whether it holds anything that can be given numbers. */
 export function hasFood({ parts }: MealReading): boolean {
   return parts.some(
     (part) =>

@@ -10,7 +10,7 @@ import { EMPTY_READING, type MealPart, type MealReading, type Reading, type Rema
 import { readConcern } from '../safety/read-concern';
 import { readAnswer } from './answers';
 import { readCorrection } from './corrections';
-import { eatenPart, withoutOtherTalk, type Eaten } from './eaten';
+import { eatenPart, type Eaten } from './eaten';
 import { readOccasions } from './occasions';
 import { hasFood, isBare } from './parts';
 import { readSaving } from './saving';
@@ -83,11 +83,11 @@ function withText(turn: Turn, text: string): Turn {
 export function readMessage(turn: Turn): Reading {
   const { request, account } = turn;
   if ((request.kind ?? 'chat') !== 'chat') return EMPTY_READING;
+  const whole = parseMessage(request.text, request.locale);
   // The device has made this very card already, unless the assistant was waiting for an answer.
-  const plain = readPlainReference(request, account.usuals, account.entries);
+  const plain = readPlainReference(whole, request, account.usuals, account.entries);
   if (plain && !lastReply(turn)?.choices.length) return plainReading(plain, turn);
 
-  const whole = parseMessage(request.text, request.locale);
   const concern = readConcern(request.text, request.locale);
   const saving = readSaving(whole);
   const answer = concern || saving ? null : readAnswer(whole, turn, readMessage);
@@ -99,6 +99,6 @@ export function readMessage(turn: Turn): Reading {
   const question = readQuestion(unsaved);
   const message = rest === request.text ? whole : messageIn(whole.language, foldText(rest));
   const reading = { ...EMPTY_READING, concern, memory, question, saveUsual: saving?.wish ?? null };
-  const correction = concern ? null : readCorrection(withoutOtherTalk(message), turn);
+  const correction = concern ? null : readCorrection(message, turn);
   return { ...reading, ...(correction ?? readMeals(message, reading, turn)) };
 }

@@ -1,3 +1,4 @@
+import { MACROS } from '@tracker/core/diary/nutrition';
 import { overlaps } from '@tracker/core/messages/phrases';
 import { splitClauses } from '@tracker/core/text/clauses';
 
@@ -6,6 +7,7 @@ import { minutesSince } from '../history';
 import type { Target } from '../meals/targets';
 import type { Instruction } from './instructions';
 import { isLeftOut, type Match } from './item-matches';
+import { mentionsOf } from './parts';
 import { saysAte, tokensOf } from './texts';
 
 /** Unknown words that a correction can hold before it is more likely about something else. */
@@ -38,19 +40,32 @@ function isNewFood(match: Match): boolean {
 function hasLoneNumber({ rest }: Instruction): boolean {
   return splitClauses(rest).some((clause) => {
     const kinds = rest.tokens.filter((token) => overlaps(token, clause)).map(({ kind }) => kind);
-    return kinds.length === 1 && kinds[0] === 'number';
+    return kinds.includes('number') && !kinds.includes('word') && !kinds.includes('measure');
   });
 }
 
 /** An amount, a figure or a time with no food. */
 function isBareChange({ instruction, isFixed, isTimed, isRecent }: Weighed): boolean {
-  const { rest, cues, action } = instruction;
+  const { rest, cues, action, parts } = instruction;
   const strayWords = tokensOf(rest, 'word').length;
   const hasNumber = tokensOf(rest, 'number').length > 0;
+  if (action === 'remove' && isTimed) return false;
   if (isFixed || action !== 'fix') return strayWords <= MOST_STRAY_WORDS;
   if (!isRecent || cues.has('fresh') || (isTimed && hasNumber)) return false;
-  const isStatedOfIt = cues.has('is') && !saysAte(rest) && tokensOf(rest, 'measure').length > 0;
-  return strayWords === 0 || (strayWords <= MOST_STRAY_WORDS && (isStatedOfIt || hasLoneNumber(instruction)));
+  const givesMacros = mentionsOf(parts).some(
+    ({ said, stated }) => !said && MACROS.some((macro) => stated?.[macro]),
+  );
+  const isStatedOfIt =
+    (cues.has('is') || givesMacros) && !saysAte(rest) && tokensOf(rest, 'measure').length > 0;
+  const isServings =
+    strayWords === 1 &&
+    hasNumber &&
+    tokensOf(rest, 'counter').length > 0 &&
+    !parts.some((part) => part.kind === 'food' && part.mention.said);
+  return (
+    strayWords === 0 ||
+    (strayWords <= MOST_STRAY_WORDS && (isStatedOfIt || isServings || hasLoneNumber(instruction)))
+  );
 }
 
 function isAddition({ instruction: { cues }, matches, isTimed, isSameMeal }: Weighed): boolean {
@@ -68,6 +83,8 @@ function isSwap({ instruction, matches, isTimed, isSameMeal }: Weighed): boolean
 function isFix({ instruction: { cues, rest }, matches, isFixed, isSameMeal, isPending }: Weighed): boolean {
   const describes = cues.has('is') && !saysAte(rest);
   if (!matches.some(isNewFood)) return isFixed || describes || (isPending && isSameMeal && !saysAte(rest));
+  // "Dinner was a curry" tells of a meal, whatever card is up.
+  if (tokensOf(rest, 'time').length > 0 && !cues.has('fix')) return false;
   return isSameMeal && (isFixed || (describes && matches.every(({ likeness }) => likeness)));
 }
 

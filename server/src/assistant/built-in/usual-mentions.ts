@@ -5,15 +5,17 @@ import type { Token } from '@tracker/core/messages/tokens';
 import type { Span } from '@tracker/core/text/cues';
 import { spacedKey } from '@tracker/core/usuals/name-matches';
 import { findReferences, type Reference } from '@tracker/core/usuals/references';
-import { tokensAround } from '@tracker/core/usuals/surroundings';
+import { takeWhile, tokensAround } from '@tracker/core/usuals/surroundings';
 
 import type { FoodMention } from '../../foods/mention';
 import type { Turn } from '../account-view';
-import { blanked, foodsIn, isPlaced, namesFood } from './texts';
+import { foodsIn, isBreak, isPlaced, namesFood, saysAte } from './texts';
 import { TALK_WORDS } from './words/all';
 
 // How far around a name to look for the longer name of another food.
 const CONTEXT_CHARACTERS = 24;
+// And how far for the foods that spell a usual out.
+const LISTING_CHARACTERS = 60;
 // A name this long is not in a message by chance.
 const DISTINCT_LENGTH = { spaced: 8, unspaced: 3 };
 const UNSPACED = /[぀-힣]/;
@@ -44,10 +46,13 @@ function isInsideAnotherFood({ named }: Reference, message: Message, turn: Turn)
 function spellsAnotherFood({ named, savedName }: Reference, message: Message, turn: Turn): boolean {
   const name = savedName ?? '';
   const placedIn = (text: string): FoodMention[] => foodsIn(text, message.language, turn).filter(isPlaced);
-  const savedFoods = [name, ...name.split(' ')].flatMap(placedIn).map(({ food }) => JSON.stringify(food));
+  const keyWords = ({ food }: FoodMention): string[] =>
+    'key' in food ? food.key.split('-') : [JSON.stringify(food)];
+  const saved = [name, ...name.split(' ')].flatMap(placedIn).flatMap(keyWords);
   return placedIn(wordsAt(named, message)).some(
-    ({ food, said }) =>
-      !savedFoods.includes(JSON.stringify(food)) && !spacedKey(name).includes(spacedKey(said)),
+    (typed) =>
+      !keyWords(typed).every((word) => saved.includes(word)) &&
+      !spacedKey(name).includes(spacedKey(typed.said)),
   );
 }
 
@@ -72,7 +77,12 @@ function standsAlone(reference: Reference, message: Message, turn: Turn): boolea
 
 /** In "my usual breakfast: eggs and toast", the message goes on to say what the usual is. */
 function isSpelledOut(reference: Reference, message: Message, turn: Turn): boolean {
-  const others = foodsIn(blanked(message.text, [reference]), message.language, turn);
+  const { start, end } = reference;
+  const around = [
+    message.text.slice(Math.max(0, start - LISTING_CHARACTERS), start),
+    message.text.slice(end, end + LISTING_CHARACTERS),
+  ];
+  const others = foodsIn(around.join(' '), message.language, turn);
   const isDescribed = others.some(
     (mention) => mention.role === 'main' && (isPlaced(mention) || mention.stated),
   );
@@ -95,9 +105,17 @@ function isReplaced({ start, end }: Reference, { key, language }: Message): bool
   );
 }
 
+/** "Late as usual": the words around it are about something other than eating. */
+function isFigureOfSpeech(reference: Reference, message: Message): boolean {
+  const isInPhrase = (token: Token): boolean => !isBreak(token);
+  const phrase = tokensAround(message.tokens, reference).flatMap((side) => takeWhile(side, isInPhrase));
+  return phrase.some(({ kind }) => kind === 'word') && !saysAte(message);
+}
+
 function isMeant(reference: Reference, message: Message, turn: Turn): boolean {
   const { by, marker, isMeasured, usuals, savedName } = reference;
   if (isReplaced(reference, message)) return false;
+  if (by === 'habit' && isFigureOfSpeech(reference, message)) return false;
   if (by === 'habit' || usuals.length === 0) return !isSpelledOut(reference, message, turn);
   if (by === 'part') return true;
   // "200 g of rice" is the food, even when a usual is called rice.

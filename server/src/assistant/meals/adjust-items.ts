@@ -52,7 +52,10 @@ function withFigures(items: MealItem[], stated: StatedNumbers, servings: number)
   const amount =
     only && !other ? only : { quantity: servings, unit: 'serving' as const, grams: gramsOf(items) };
   const totals = applyStated(stated, amount, sumNutrition(items));
-  return totals ? withTotals(items, totals) : items;
+  if (!totals) return items;
+  // A macro given later does not unseat the energy that the user gave before.
+  const keepsEnergy = stated.kcal === undefined && items.every(({ origin }) => origin === 'stated');
+  return withTotals(items, keepsEnergy ? { ...totals, kcal: sumNutrition(items).kcal } : totals);
 }
 
 function gramsOf(items: MealItem[]): number | null {

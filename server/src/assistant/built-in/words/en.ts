@@ -5,10 +5,10 @@ import type { TalkWords } from './talk-words';
 const KIN =
   'wife|husband|partner|girlfriend|boyfriend|gf|bf|fiance*|son|daughter|kid*|child|children|baby|toddler|mum|mom|mother|dad|father|parents|brother*|sister*|grand*|aunt|uncle|cousin|niece|nephew';
 const OTHERS =
-  'friend*|mate*|buddy|room mate*|flat mate*|house mate*|co worker*|colleague*|boss|neighbo*|guy*|girl*|boy*|man|woman|lady|guests|client*|coach|trainer|team|family|dog*|cat*|puppy|seagull*';
-const PERSON = `((my|our|the|a|his|her) [little|big|older|younger|best] (${KIN}|${OTHERS})|mum|mom|dad|hubby|grandma|grandpa|he|she|they|(everyone|everybody|someone|somebody) [else]|the others)`;
+  'friend*|mate*|buddy|room mate*|flat mate*|house mate*|co worker*|colleague*|boss|neighbo*|guy*|girl*|boy*|man|woman|lady|guests|client*|coach|trainer|someone|stranger|date|ex|team|family|dog*|cat*|puppy|seagull*';
+const PERSON = `((my|our|the|a|his|her) [little|big|older|younger|best|(${KIN}|${OTHERS})'s] (${KIN}|${OTHERS})|mum|mom|dad|hubby|grandma|grandpa|he|she|they|(everyone|everybody|someone|somebody) [else] [(at|in) [the] (work|office|table|home|party)]|the others)`;
 const TOOK =
-  '(ate|eats|eating|eaten|had|having|drank|drinks|drinking|ordered|got|stole|finished|took|nicked|swiped|devoured|demolished|scoffed|wolfed|polished|gobbled|inhaled|snatched|grabbed|went for|loves|likes|wants|tried)';
+  '(ate|eats|eating|eaten|had|having|drank|drinks|drinking|ordered|got|stole|finished|took|nicked|swiped|devoured|demolished|scoffed|wolfed|polished|gobbled|inhaled|snatched|grabbed|went for|got into|helped (him|her|them)sel*|loves|likes|wants|tried)';
 const EAT = '(eat|have|get|grab|order|make|cook|bake|try|drink|do|go for|pick up|buy)';
 const EATEN =
   '(eat|ate|eaten|eating|have|had|having|drink|drank|drunk|drinking|touch*|get|got|order*|take|took|try|finish*|manage*|fancy|bother* with|feel like|end up|want)';
@@ -62,6 +62,10 @@ export const en: TalkWords = {
       "(don't|do not) (log|count|add|track)",
       "(stayed|staying|laid|laying|kept|keeping) off|held off|gave ~ a miss|didn't (go near|need)|^zero",
       '(ditched|forgot) (breakfast|lunch|dinner)',
+      "(couldn't|can't|could not) (face|stomach|get)|(sick|tired|bored) of (my|the)",
+      '(place|shop|cafe|restaurant|kitchen|canteen) (was|is) (closed|shut)',
+      'no (time|room|appetite) for (my|the)|ended up not|decided against|cut(ting) out',
+      "(is|are|'s) still (in|on|sitting)",
     ),
     planned: cues(
       '(wish|if|dreamt|dreamed) i (had|ate|got)',
@@ -69,23 +73,30 @@ export const en: TalkWords = {
       `(gonna|wanna|gotta) ${EAT}`,
       `(i'll|we will|i will|will|might|may|should|could|would|i'd|let's|shall) [probably|just|really|be|definitely|maybe] (${EAT}|having|eating|making|murder|kill|love|like|use|demolish)`,
       '(thinking|think|dreaming|dream|dreamt|dreamed|fantasi*) (of|about)|planning|considering|crav*',
-      'fancy (a|an|some)|(want|wanted|need|fancied) (a|an|some|my)|(i|really) (want|need|miss)|feel like',
-      'in the mood|wish|if i|what if|tempted|tempting|hungry for',
+      'fancy (a|an|some)|(want|wanted|need|fancied|planned on|planning on) (a|an|some|my)',
+      '(i|really) (want|need|miss)|feel like|in the mood|wish|if i|what if|tempted|tempting|hungry for',
       'tomorrow*|tmrw|tmr|next (week*|month|time|*day)|for later|later (on|today|tonight)|later$',
       "in an hour|can't wait|looking forward|remind me|on (its|the) way$|in the oven$",
       '(packing|prepping|defrosting|marinating|saving)|(having|making|cooking) ~ (later|after)|used to',
       "(we're|i'm|we are|i am) (having|doing|getting|going for) ~ (on *day|weekend)",
       "(we're|i'm|we are|i am) (making|cooking|baking|ordering|roasting)|on the menu|plan is",
       'for the weekend|(heading|headed|off) [out] for',
+      "will be|(going|gonna) [to] be|debating|deciding|torn between|whether|^[i'm|was] thinking",
+      "(can't|cannot) decide|tonight's plan|lined up",
+      'prepped|packed (my|a)|for the morning|still waiting for (it|them|my|the (food|delivery))',
     ),
     others: cues(
-      `${PERSON} [has|have|is|are|was|were|just|all|both|only|already|also] [just] ${TOOK}`,
+      `${PERSON} ['s|has|have|is|are|was|were|just|all|both|only|already|also] [just] ${TOOK}`,
       `(he's|she's|they're) ${TOOK}|(eaten|stolen|taken) by`,
       `${PERSON} ~ (allerg*|intoleran*|hates|vegan|vegetarian|avoids|prefers|gave up|given up|quit|can't|cannot|doesn't|won't|never|always|favo*)`,
-      `(gave|fed|give|giving|feeding) (~ to ${PERSON}|${PERSON}|him|her|them|~ away)`,
+      `(gave|fed|give|giving|feeding|served|offered|handed) (~ to ${PERSON}|${PERSON}|him|her|them|~ away)`,
       `(made|cooked|packed|bought|got|baked|ordered|making|cooking) (~ for (${PERSON}|him|her|them)|(my|the) (${KIN}))`,
+      '^[and|but|then] (the|my|our|his|her|some) ~ (ate|eats|is eating|was eating|drank|is drinking|stole|nicked|scoffed|devoured|demolished|wolfed|polished off)',
+      '(baked|baking|made|making|cooked|bought) ~ for (the|a|my) ~ (fair|sale|party|office|fundraiser|potluck|birthday)',
+      '(was|were|got) offered',
     ),
     shared: cues(
+      "(i|we|i've) [just|finally|already|only|also] (ate|drank|eaten|scoffed|devoured|demolished|wolfed|finished|polished)",
       `(and|&) (i|me) [both] ${TOOK}|(i|me) and|(${TOOK}|gave|made|bought|brought) (me|us)`,
       'for (me|us|myself)|and (me|myself)|we|so did i|with me|shared|split|(it|they) (had|got)|^they had',
     ),
@@ -102,6 +113,7 @@ export const en: TalkWords = {
       '(store|supermarket|shops|market|costco|shopping) (with|for|and (got|bought))',
       '(bought|picked up|got) ~ (at|from) the (store|supermarket|shops)$',
       '(apple (watch|health|pay)|(hands|legs|arms) shake)|expired|my (job|work) is',
+      '(burn|burned|burnt|burning) [about|off|around] #|(target|goal|budget|limit) (is|to|of)',
     ),
     contrast: cues(
       '^(but|so|just|only|instead|except|apart|other than|me|mine|while|whereas|though|and (i|there|me))',
@@ -113,6 +125,7 @@ export const en: TalkWords = {
       "(didn't|did not|never|haven't) [even|actually] (eat|eaten|drink|drank|touch*|have|had|ate) (it|any|them|one|any of it) [yet|though|in the end]$",
       '(none|not) for me|(threw|gave|binned) (it|them) [away|out]$|just kidding|jk$',
       "^[it's|that's] for (tomorrow|later)$",
+      "still waiting for (it|them)|(hasn't|haven't|not) (arrived|come|here) [yet]",
     ),
     gaveIn: cues(
       '(had|ate|got|grabbed|ordered|took|made|bought|tried|stole) (one|some|it|them|the same|one too|two|half|a (slice|piece|bite|few|bit|bowl)) [too|as well|anyway|myself|of it]$',
@@ -128,6 +141,7 @@ export const en: TalkWords = {
       'take (it|that) (off|out|back)',
       "(didn't|did not|never) [actually] (eat|have|drink|ate|had) (it|that|any of it) [after all|in the end]",
       '^(delete|remove)$|get rid of (it|that)',
+      'start (over|again)|leave it|not that|wrong chat',
     ),
     fix: cues(
       '^[oh|ah|um|hmm|and|no|ok] (actually|sorry|oops|whoops|wait|correction|typo|well|my (mistake|bad)|hang on|hold on|nope|wrong|on second thought*|come to think of it|to be honest|tbh)',
@@ -141,10 +155,13 @@ export const en: TalkWords = {
       '^(change|update|correct|set|move|make)|^(just|only)|^no (it|that|i|they|just|only)',
       'i (lied|messed up|misspoke|miscounted|was wrong)|wrong (day|amount|number)',
       'too (low|high|much|little)',
+      "let's (say|go with|make it)|^say",
+      '(should go|belongs|goes) (on|under|in|to)|(the|change) date',
     ),
     itWas: cues(
       '^[and|but|no|oh|actually|sorry] (it|that|they|those|this|these) (was|were|is|are) [actually|really|only|just]',
       "^[and|actually] (it's|that's)",
+      '^[oh|actually] there (were|was only|was actually) [only|actually]',
     ),
     is: cues('(was|were|is|are|had|has|came to|comes to) [actually|really|only|just|about]'),
     swap: cues(
@@ -164,12 +181,14 @@ export const en: TalkWords = {
     leftOver: cues("^[but|and|actually] [i] (left|couldn't finish|didn't finish) [out|off]"),
     denied: cues("(wasn't|weren't|isn't|not) (mine|for me)|was for ~|was (my|his|her) ~'s$"),
     only: cues('just|only'),
+    each: cues('each|apiece|per (piece|one|slice)'),
     also: cues(
       '^[oh|and] (can|could) (you|u) [please|also] add|^please add',
       '^[oh|ah|ok|oops|sorry|wait|actually] (and|plus|also|add) [also|add]|^(with|throw in|include)',
       'i also|(too|as well)$',
     ),
     withIt: cues(
+      "[i] had (it|that|them) with|(don't|do not) forget",
       '[it|they|that] (came|comes) with|washed (it|them|that) down with',
       '[i] (forgot|forgotten|missed) [to (say|add|mention|log)|about]',
       '(with|to|on|in|alongside) (it|that|them|this)|on the side|on top|to go with',

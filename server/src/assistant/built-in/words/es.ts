@@ -42,6 +42,8 @@ export const es: TalkWords = {
       'casi [me] (como|pido|caigo|compro|tomo)|(estuve|estado) a punto|tiré|tirado',
       'se me (cayó|olvidó|quemó)|olvidé (el|la|mi)',
       'me dejé ~ en casa|no (queda*|había|hay)|^[hoy] nada de|no (apuntes|anotes|registres|cuentes)',
+      'no (hubo|tocó|me dio tiempo a|me entró)|hart(o|a) de|me quedé sin',
+      'dejé ~ en (la nevera|el refri*|el plato|casa)',
     ),
     planned: cues(
       `(voy|vamos|iba|iré) a [ir a] ${EAT}`,
@@ -53,12 +55,16 @@ export const es: TalkWords = {
       'quizá* (cene|coma|pida|haga)|recuérdame',
       'igual (pido|ceno|como|hago|tomo)|(ceno|como|pido|hago|tomo) ~ luego',
       'estoy (haciendo|cocinando|preparando)|el finde|(tengo|hay) que comprar|toca comprar',
+      'será|serán|va a ser|pensando (si|en)|no sé si|dudo entre|dudando|(quería|iba a pedir) (un|una)',
+      '^(luego|después|ahora) me (tomo|como|hago|pido)',
     ),
     others: cues(
       `${PERSON} ~ ${TOOK}`,
       `${PERSON} ~ (alérgi*|alergia|intoleran*|odia*|vegan*|vegetarian*|celíac*|no (come|puede|toma|bebe)|(gusta|encanta)[n]|prefiere|dejado|dejó)`,
       `se [me] [lo|la|los|las] ${TOOK}|(le|les|se lo|se la) (di|he dado|regalé|preparé|hice|compré|puse)`,
       `(hice|preparé|compré|cociné) ~ para ${PERSON}`,
+      'comió|comieron|bebió|bebieron|pidió|pidieron',
+      'se [me] [lo|la] (tomó|tomaron|zampó|zamparon|cenó|está comiendo|ha comido|ha bebido)|me ofrecieron',
     ),
     shared: cues('y yo|conmigo|para mí|nos|me (pidió|trajo|invitó)|compartí*|a medias'),
     aside: cues(
@@ -68,6 +74,7 @@ export const es: TalkWords = {
       '^calorías (de|en|del)|qué (buena pinta|bien huele)',
       '(compré|he comprado) ~ (súper|supermercado|mercado)|^(me (encanta|gusta)[n]|odio)',
       'se (acabó|ha acabado|terminó)|caducad*',
+      'quem(é|ado) [unas] #|(objetivo|meta|límite) (es|de|a)',
     ),
     contrast: cues('^(pero|así que|solo|yo|y yo|sino|salvo|excepto|mientras|al final)|en su lugar|en cambio'),
     insteadOf: cues('(en (vez|lugar) (de|del) [la|el])$'),
@@ -75,6 +82,7 @@ export const es: TalkWords = {
       '(pero|al final) [al final] no [lo hice|caí|pude]$|me (resistí|aguanté|contuve)$',
       `no [me] (lo|la|los|las) [he] ${EATEN}$|es broma|^[es] para (mañana|luego)$`,
       `no [me] [he] ${EATEN} (ningun(o|a)|nada de eso|ni un(o|a))$`,
+      'dije que no$',
     ),
     gaveIn: cues(
       '(comí|tomé|pedí|comido|tomado|compré|probé) (uno|una|unos|unas|lo mismo|un (poco|trozo|pedazo)) [también]$',
@@ -99,6 +107,7 @@ export const es: TalkWords = {
       '[la|el] (etiqueta|paquete|envase|carta|menú) (dice|decía|pone|ponía|marca|indica)',
       'según (la|el) (etiqueta|paquete|carta|menú)|(lo|la) (pesé|he pesado)',
       'solo [me] [he] (comí|tomé|bebí|comido|tomado)|^solo',
+      '[la] fecha',
     ),
     itWas: cues(
       '^[y|pero|no|perdón|en realidad] [eso|esto] (era|eran|fue|fueron|son|es|han sido|ha sido|tenía)',
@@ -116,6 +125,7 @@ export const es: TalkWords = {
     leftOver: cues('[me] (dejé|he dejado|sobró|sobraron)'),
     denied: cues('no$|no era (mí(o|a)|para mí)'),
     only: cues('solo|nada más'),
+    each: cues('cada (un(o|a)|unidad)|por (unidad|pieza)'),
     also: cues(
       '^[ah|ay|uy|oh] (y|e|más|también|además|con) [también|además]|(añade|agrega|suma)[le|me]|también',
     ),

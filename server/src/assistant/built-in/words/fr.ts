@@ -3,7 +3,7 @@ import { cues } from '@tracker/core/text/cues';
 import type { TalkWords } from './talk-words';
 
 const KIN =
-  'femme|mari|conjoint*|copain*|copine*|compagn*|chéri*|fils|fille*|enfant*|gosses|bébé|petit|petite|mère|père|parents|maman|papa|frère*|sœur*|grand (mère|père)|tante|oncle|cousin*|neveu|nièce|belle (mère|sœur)';
+  'femme|mari|conjoint*|copain*|copine*|compagn*|chéri*|fils|fille*|enfant*|gosses|bébé|petit|petite|mère|père|parents|maman|papa|frère*|soeur*|grand (mère|père)|tante|oncle|cousin*|neveu|nièce|belle (mère|soeur)';
 const OTHERS = 'ami*|pote*|collègue*|coloc*|patron*|chef|voisin*|invités|famille|chien*|chat|chatte';
 const PERSON = `((mon|ma|mes|le|la|les|un|une|son|sa|notre) (${KIN}|${OTHERS})|il|elle|ils|elles|tout le monde|les autres|quelqu'un|maman|papa)`;
 const TOOK =
@@ -41,20 +41,23 @@ export const fr: TalkWords = {
       "je jeûne|failli|fait l'impasse|dit non|oublié (de (manger|prendre|boire)|mon|ma|mes)",
       'laissé ~ (à la maison|au frigo)|(a|avait) plus de',
       "^pas (de|d') ~ (aujourd'hui|ce (matin|midi|soir)|pour moi)$|note pas",
+      'marre (de|du|des)',
     ),
     planned: cues(
-      `(vais|va|allons|allais|veux|voudrais|voulais|aimerais|compte|pense|prévois de|prévu de|devrais|pourrais|dois|hésite à|envisage de) [aller|peut être|sûrement|bien] [me|se] ${EAT}`,
+      `(vais|va|ira|irai|irons|allons|allais|veux|voudrais|voulais|aimerais|compte|pense|prévois de|prévu de|devrais|pourrais|dois|hésite à|envisage de) [aller|peut être|sûrement|bien] [me|se] ${EAT}`,
       '(manger|prendr|boir|fer|commander|cuisiner|dîner|préparer|taper)(ai|ais|a|ons)|envie|rêve*|tente',
       'tenterait|hâte|si je|et si|tuerais|je (veux|voudrais) (un|une|du|des)',
       "demain|plus tard|pour (après|tout à l'heure)|prochain*|au four$|rappelle moi|ce sera|prévu",
       "faut [que je|que j'] (achète|acheter|rachète|mange|prenne|fasse)|je (prépare|cuisine|fais cuire)",
       'ce week end|on se fait',
+      'hésite|me tâte|sera|ça va être|(voulais|pensais prendre) (un|une|du|des)|au menu (ce soir|demain)',
     ),
     others: cues(
       `${PERSON} [m'|me|s'|se|l'|en|lui|les] [l'] ${TOOK}|${PERSON} ~ ${TOOK}`,
       `${PERSON} ~ (allergi*|intoléran*|déteste*|adore*|aime*|végé*|vegan*|supporte*|préfère*|arrêté)`,
       '(donné|offert|filé|servi) ~ (à|au|aux)|(lui|leur) ai (donné|fait|préparé|acheté)',
       `(fait|préparé|acheté|cuisiné) ~ pour ${PERSON}`,
+      "(a|ont) [tout] (mangé|bu|dévoré|englouti|volé|piqué)|(m'a|m'ont) proposé",
     ),
     shared: cues("et moi|avec moi|pour (moi|nous)|on a|nous (a|avons)|partagé|m'a (pris|commandé)|il y"),
     aside: cues(
@@ -63,6 +66,7 @@ export const fr: TalkWords = {
       "fait grossir|ça sent|j'ai ~ (dans le|au) frigo",
       "^calories (dans|de|d')|(a|ont) l'air|acheté ~ (supermarché|marché|magasin)",
       "^(j'adore|j'aime|je déteste)|périmé*|plus de ~ (dans le|au) frigo",
+      '(brûlé|dépensé) [environ] #|(objectif|limite) (est|de|à)',
     ),
     contrast: cues('^(mais|donc|du coup|juste|seulement|moi|et moi|sauf|à part|alors|finalement)|à la place'),
     insteadOf: cues("((au lieu|à la place) (de|du|des|d') [la|le|l'])$"),
@@ -70,6 +74,7 @@ export const fr: TalkWords = {
       "(mais|finalement) (non|j'ai (résisté|tenu [bon]))$|j'ai résisté$",
       `(l'ai|les ai|en ai|y ai) pas ${EATEN}$|je (rigole|plaisante)|^[c'est] pour (demain|plus tard)$`,
       '(en ai|ai) (pas|pris|mangé) (aucun|aucune)$',
+      "j'ai (dit non|refusé)$",
     ),
     gaveIn: cues(
       "j'en ai (mangé|pris|bu|goûté|commandé)|(j'ai craqué|moi aussi|pareil pour moi)$",
@@ -92,9 +97,11 @@ export const fr: TalkWords = {
       "[l'|le|la] (étiquette|paquet|emballage|menu|carte|boîte) (dit|disait|indique|indiquait|affiche)",
       "(d'après|selon) [l'|le|la] (étiquette|paquet|emballage|menu)|(je l'ai|j'ai) (pesé|vérifié)*",
       "[je] n'[en] ai (mangé|pris|bu) (que|qu')|^(seulement|juste)",
+      '[la] date',
     ),
     itWas: cues(
       "^[et|mais|non|pardon|en fait] (c'était|c'étaient|c'est|ça faisait|ça fait|il faisait|elle faisait)",
+      "^ça (date|remonte) [de|d'|à]",
     ),
     is: cues("c'était|c'est|était|étaient|est|faisait|faisaient|fait|font"),
     swap: cues(
@@ -112,6 +119,7 @@ export const fr: TalkWords = {
     leftOver: cues("j'[en] ai laissé"),
     denied: cues('non$|pas (à|pour) moi'),
     only: cues('juste|seulement|que'),
+    each: cues("chacun*|pièce|l'unité"),
     also: cues('^[ah|oh|oups] (et|plus|aussi|avec) [aussi]|(ajoute|rajoute)[z|r]|aussi|en plus'),
     withIt: cues(
       "[j'ai] (oublié|oubliais) [de (dire|noter|préciser)]|avec (ça|cela)|avec$",

@@ -50,6 +50,8 @@ export interface CorrectionWords {
   denied: Cues;
   /** "Just the pasta". */
   only: Cues;
+  /** Makes a figure that of one piece. */
+  each: Cues;
   /** "And", "also": an addition if the card is recent. */
   also: Cues;
   /** "With it", "forgot": an addition whenever it comes. */
