@@ -71,15 +71,6 @@ function foldLength(tokens: readonly Token[], at: number): Fold {
   return [{ role: 'size', size: number.value < LARGE_INCHES ? 'medium' : 'large' }, 2];
 }
 
-/** The 1個 of "おにぎり2個、1個180kcal" says what the figure is for, not how many were eaten. */
-function foldPerOne(tokens: readonly Token[], at: number): Fold {
-  const [one, unit] = [tokens[at], tokens[at + 1]];
-  if (!is(one, 'number') || one.value !== 1 || !is(unit, 'unit') || !is(tokens[at + 2], 'figure'))
-    return undefined;
-  const followsCount = is(tokens[at - (is(tokens[at - 1], 'comma') ? 2 : 1)], 'unit');
-  return followsCount || is(tokens[at + 3], 'link') ? [{ role: 'each' }, 2] : undefined;
-}
-
 function isHundredGrams(tokens: readonly Token[], at: number): boolean {
   const [number, unit] = [tokens[at], tokens[at + 1]];
   return is(number, 'number') && number.value === 100 && is(unit, 'unit') && ['g', 'ml'].includes(unit.unit);
@@ -130,16 +121,6 @@ function foldFigure(tokens: readonly Token[], at: number): Fold {
   if (!is(first, ...MACROS, 'kcal') || !is(number, 'number') || is(tokens[at + 2 + gap], 'kcal', 'kj'))
     return undefined;
   return [{ role: 'figure', stated: { [first.role]: number.value } }, 2 + gap + gramsAt(at + 2 + gap)];
-}
-
-/** 1個90kcal, 한 개에 60kcal: "one" before a figure says what the figure is for, unless it counts a food. */
-function foldPerOne(tokens: readonly Token[], at: number): Fold {
-  const [before, one, unit] = [tokens[at - 1], tokens[at], tokens[at + 1]];
-  const opensPhrase = before === undefined || is(before, 'stop') || isJoiner(before);
-  const isOnePiece = is(one, 'number') && one.value === 1 && is(unit, 'unit') && isCjkWord(unit);
-  if (!opensPhrase || !isOnePiece) return undefined;
-  const particles = is(tokens[at + 2], 'figure') || isName(tokens[at + 2]) ? 0 : 1;
-  return is(tokens[at + 2 + particles], 'figure') ? [{ role: 'each' }, 2 + particles] : undefined;
 }
 
 function isCjkWord(token: Token | undefined): boolean {
