@@ -30,6 +30,16 @@ const NEAREST: Partial<Record<Trait, Trait[]>> = {
   sweetened: ['flavoured'],
 };
 
+const METHODS: readonly Trait[] = [
+  'boiled',
+  'steamed',
+  'poached',
+  'fried',
+  'sauteed',
+  'grilled',
+  'baked',
+  'roasted',
+];
 const OPPOSITES: readonly (readonly Trait[])[] = [
   ['skinless', 'withSkin'],
   ['withFat', 'noFat'],
@@ -38,7 +48,7 @@ const OPPOSITES: readonly (readonly Trait[])[] = [
 
 /** A food has at most one trait of each set, so a new one replaces the old. */
 const EXCLUSIVE: readonly (readonly Trait[])[] = [
-  ['raw', 'dry', 'cooked', 'boiled', 'steamed', 'fried', 'grilled', 'baked', 'roasted', 'sauteed', 'poached'],
+  ['raw', 'dry', 'cooked', ...METHODS],
   ['whole', 'reducedFat', 'lowFat', 'fatFree', 'light', 'oat', 'soy', 'almond', 'coconut'],
   ['diet', 'unsweetened', 'sweetened', 'plain', 'flavoured'],
   ...OPPOSITES,
@@ -56,7 +66,15 @@ const SLIGHT: readonly Trait[] = [
   'plain',
 ];
 // People say so when they have one of these, so no other trait is worth assuming it for.
-const ALWAYS_SAID: readonly Trait[] = ['light', 'diet', 'reducedFat', 'fatFree', 'vegan', 'glutenFree'];
+const ALWAYS_SAID: readonly Trait[] = [
+  'light',
+  'diet',
+  'reducedFat',
+  'fatFree',
+  'vegan',
+  'glutenFree',
+  'breaded',
+];
 
 function isContradicted(trait: Trait, wanted: readonly Trait[]): boolean {
   return OPPOSITES.some(
@@ -80,6 +98,9 @@ function fitOf(traits: readonly Trait[], wanted: readonly Trait[]): number {
   }
   const unasked = traits.filter((trait) => !used.has(trait));
   fit -= traits.filter((trait) => isContradicted(trait, wanted)).length;
+  const method = wanted.find((trait) => METHODS.includes(trait));
+  const isCookedSo = method && [method, ...(NEAREST[method] ?? [])].some((trait) => traits.includes(trait));
+  if (method && !isCookedSo && traits.some((trait) => METHODS.includes(trait))) fit -= 1;
   return fit - unasked.reduce((cost, trait) => cost + unaskedCost(trait), 0);
 }
 

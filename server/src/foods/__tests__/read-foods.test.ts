@@ -126,6 +126,8 @@ describe('stated numbers', () => {
     ['es', 'paella, 1.250 kcal', 1250],
     ['fr', '4 carrés de chocolat à 27,5 kcal le carré', 110],
     ['ja', '焼肉定食 1,080kcal たんぱく質42g', 1080],
+    ['ja', 'おにぎり2個、1個180kcal', 360],
+    ['ja', '1個90kcalのクッキーを3個', 270],
     ['ko', '샐러드 310kcal, 탄 22g 단 28g 지 12g', 310],
     ['zh-Hans', '吃了2个包子，每个210千卡', 420],
     ['zh-Hant', '一包餅乾1046千焦', 250],

@@ -15,6 +15,7 @@ const GENERAL_KEYS = new Set([
 
 export function givesWayTo(head: CatalogueFood, other: CatalogueFood): boolean {
   if (!GENERAL_KEYS.has(head.key)) return false;
+  if (head.key === 'meat') return isKind(other, 'protein');
   const isNamedDish = isKind(head, 'filled', 'dish') && other.group.startsWith('dishes');
   return isNamedDish || (head.group === other.group && kindOf(head) === kindOf(other));
 }

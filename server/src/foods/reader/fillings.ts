@@ -15,44 +15,26 @@ function takesFillings(token: Token | undefined): boolean {
   return is(token, 'food') && (isKind(token.listed, 'filled') || /pasta|salad|chips/.test(token.listed.key));
 }
 
-/** "Two turkey, | ham and cheese sandwiches": the count belongs to the plural at the end. */
-function isCountedInPlural(first: FoodPhrase, head: Token): boolean {
-  return (
-    is(first.tokens[0], 'number', 'article') &&
-    !first.tokens.some((token) => is(token, 'unit')) &&
-    takesFillings(head)
-  );
+/** "Beef" in "beef and cheese burrito", but not "eggs" in "eggs and wheat toast". */
+function isLoneFilling({ tokens, later }: FoodPhrase): boolean {
+  const last = tokens.at(-1);
+  const isPlural = last?.atoms.at(-1)?.text.endsWith('s');
+  const isSavoury = only(tokens, 'food').every((token) => isFilling(token) && !isKind(token.listed, 'fruit'));
+  return is(last, 'food') && !isPlural && isSavoury && later.length === 0;
 }
 
 /** "Beef and | cheese burrito": the second phrase already describes its dish, and the first adds to that. */
 function describesNext(first: FoodPhrase, second: FoodPhrase, isListOpen: boolean): boolean {
-  const [filling, dish] = [only(first.tokens, 'food'), only(second.tokens, 'food')];
-  const head = dish.findLast(takesFillings);
-  const isDescribed =
-    dish.length > 1 || (head !== undefined && head.atoms.length > 1 && head.atoms[0]?.script === 'latin');
-  const isJoined =
-    second.joiner === 'and' ||
-    (second.joiner === 'comma' &&
-      (isListOpen ||
-        (dish.length === 1 &&
-          head?.atoms.some((atom) => atom.text === 'and') === true &&
-          isCountedInPlural(first, head))));
-  const isWeighed = first.tokens.some((token) => is(token, 'unit')) && head?.listed.group === 'salads';
-  const endsInFood =
-    is(first.tokens.at(-1), 'food') && first.later.length === 0 && is(second.tokens[0], 'food');
-  const isPlural = first.tokens.at(-1)?.atoms.at(-1)?.text.endsWith('s') ?? false;
-  const isFruit = filling.some((token) => isKind(token.listed, 'fruit'));
-  return (
-    isJoined &&
-    endsInFood &&
-    isDescribed &&
-    takesFillings(head) &&
-    filling.every(isFilling) &&
-    !isPlural &&
-    !isWeighed &&
-    !isFruit &&
-    !second.tokens.some((token) => is(token, 'number', 'unit'))
-  );
+  const foods = only(second.tokens, 'food');
+  const dish = foods.findLast(takesFillings);
+  if (!dish || !isLoneFilling(first) || !is(second.tokens[0], 'food')) return false;
+  if (only(second.tokens, 'number', 'unit').length > 0) return false;
+  const hasUnit = only(first.tokens, 'unit').length > 0;
+  if (hasUnit && dish.listed.group === 'salads') return false;
+  // In "two turkey, | ham and cheese sandwiches" the list closes inside the dish's name.
+  const closesInName = !hasUnit && !isUncounted(first) && dish.atoms.some((atom) => atom.text === 'and');
+  const isJoined = second.joiner === 'and' || (second.joiner === 'comma' && (isListOpen || closesInName));
+  return isJoined && (foods.length > 1 || (dish.atoms.length > 1 && dish.atoms[0]?.script === 'latin'));
 }
 
 /** "Bocadillo de jamón | y queso". */

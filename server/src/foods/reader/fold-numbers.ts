@@ -71,6 +71,15 @@ function foldLength(tokens: readonly Token[], at: number): Fold {
   return [{ role: 'size', size: number.value < LARGE_INCHES ? 'medium' : 'large' }, 2];
 }
 
+/** The "one" of 1個90kcal or 한 개에 60kcal says what the figure is for, unless it counts a food. */
+function foldPerOne(tokens: readonly Token[], at: number): Fold {
+  const [before, one, unit] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  if (!is(one, 'number') || one.value !== 1 || !is(unit, 'unit') || !isCjkWord(unit)) return undefined;
+  const opensPhrase = before === undefined || isJoiner(before) || is(before, 'unit');
+  const length = isJoiner(tokens[at + 2]) ? 3 : 2;
+  return opensPhrase && is(tokens[at + length], 'figure') ? [{ role: 'each' }, length] : undefined;
+}
+
 function isHundredGrams(tokens: readonly Token[], at: number): boolean {
   const [number, unit] = [tokens[at], tokens[at + 1]];
   return is(number, 'number') && number.value === 100 && is(unit, 'unit') && ['g', 'ml'].includes(unit.unit);

@@ -98,11 +98,8 @@ export function gatherPhrases(phrases: readonly Phrase[], language: Language, te
     } else if (last) addLooseWords(phrase, last, followsFood, language);
     else {
       const amount = looseAmount(phrases.length === 1 ? { ...phrase, joiner: 'end' } : phrase, language);
-      leading = [
-        ...(amount.length > 0 ? only(leading, 'figure') : leading),
-        ...amount,
-        ...only(phrase.tokens, 'figure'),
-      ];
+      const kept = has(amount, 'number', 'unit', 'size') ? only(leading, 'figure') : leading;
+      leading = [...kept, ...amount, ...only(phrase.tokens, 'figure')];
     }
     followsFood = isFood || (followsFood && !has(phrase.tokens, 'unknown'));
   });
