@@ -5,10 +5,15 @@ export type TabParams = {
   Chat: undefined;
 };
 
+export const CAMERA_MODES = ['plate', 'label', 'menu'] as const;
+export type CameraMode = (typeof CAMERA_MODES)[number];
+
 /** Screens that open over the tabs, with their parameters. */
 export type PageParams = {
+  Camera: { mode?: CameraMode } | undefined;
   Entry: { id?: string; day?: string } | undefined;
   Settings: undefined;
+  Paywall: undefined;
 };
 
 export type RootParams = PageParams & {
@@ -31,6 +36,8 @@ export const TAB_ROUTES = {
 
 /** Each is drawn by `<name>Screen` in later-screens.ts. A path must not be one of the API's. */
 export const PAGE_ROUTES = {
+  Camera: { path: 'camera/:mode?' },
   Entry: { path: 'entry/:id?', isSheet: true },
   Settings: { path: 'settings' },
+  Paywall: { path: 'subscription' },
 } as const satisfies Record<keyof PageParams, { path: string; isSheet?: true }>;

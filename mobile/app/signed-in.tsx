@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 
+import { useStoreUpdates } from '@/features/paywall/use-billing';
 import { SignInWaiting } from '@/features/sign-in/sign-in-waiting';
 import { useBackgroundSync } from '@/hooks/use-background-sync';
 import { useAccount, type Account } from '@/stores/account';
@@ -16,6 +17,7 @@ export function SignedIn({ account }: { account: Account }): ReactNode {
   const hasRecent = useAccount((state) => state.account?.replica.hasRecent);
   const { onboarded, theme, locale } = usePreferences();
   useBackgroundSync(account);
+  useStoreUpdates();
 
   useEffect(() => {
     account.replica.loadHistory().catch(showStorageFailure);

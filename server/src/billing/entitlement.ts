@@ -1,3 +1,4 @@
+import { MONTHLY_LIMITS } from '@tracker/core/api/subscription';
 import type { Tier } from '@tracker/core/records/vocabulary';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
@@ -7,7 +8,6 @@ import type { purchases } from '../database/schema';
 export type Purchase = typeof purchases.$inferSelect;
 
 const FREE_GRANT = { quota: 'free', messageLimit: 50, photoLimit: 10, renewsAt: null };
-const MONTHLY_LIMITS = { messageLimit: 2000, photoLimit: 300 };
 // The store's months differ from ours by hours or days, and that remainder is not a month of its own.
 const SHORTEST_MONTH_MS = 7 * 24 * 60 * 60 * 1000;
 
