@@ -21,6 +21,7 @@ import { answerWithProblem, notFound } from './http/problem';
 import { logRequests } from './http/request-log';
 import { securityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
+import { planRoutes } from './plans/routes';
 import { serverConfig } from './server-config';
 import type { AppEnv, Services } from './services';
 import { syncRoutes } from './sync/routes';
@@ -53,6 +54,7 @@ function signedInRoutes(services: Services, { apple, appStore }: Vendors): Hono<
   if (settings.requestsPerMinute > 0) routes.use(limitAccountRate(settings.requestsPerMinute));
   routes.route('/', syncRoutes(services));
   routes.route('/', chatRoutes(services, services.model && modelReaderOf(services.model)));
+  routes.route('/', planRoutes(services));
   routes.route('/', allowanceRoutes(services));
   routes.route('/', accountRoutes(services, apple));
   if (appStore) routes.route('/', appStorePurchaseRoutes(services, appStore));

@@ -32,12 +32,19 @@ export type PlanDay = z.output<typeof planDaySchema>;
 export const weekPlanFields = z.object({
   weekStart: dayField,
   status: z.enum(['draft', 'active', 'archived']),
+  /** As generated. Screens work the days out afresh, since commitments and sessions change. */
   days: z.array(planDaySchema).length(7),
+  /** How many times the week has been generated, which is what varies it. */
+  generation: z.int().nonnegative().default(0),
+  /** Commitments and busy hours left no time for any session. */
+  hadNoFreeSlot: z.boolean().default(false),
 });
 
 export const exerciseSchema = z.object({
   id: idField,
   name: nameField,
+  /** Set on the planner's own exercises, so that their history survives a change of language. */
+  key: orNull(idField),
   plannedSets: orNull(rangeField(RANGES.sets)),
   plannedReps: orNull(rangeField(RANGES.reps)),
   plannedLoadKg: orNull(rangeField(RANGES.loadKg)),
@@ -64,4 +71,6 @@ export const sessionFields = sessionTemplateFields.extend({
   status: z.enum(['planned', 'in_progress', 'done', 'skipped']),
   offPlan: z.boolean().default(false),
   templateId: orNull(idField),
+  /** Which of the planner's workouts it was built from. */
+  workout: orNull(idField),
 });
