@@ -2,13 +2,14 @@ import type { ChatRequest, ChatResponse } from '@tracker/core/api/chat';
 import { cardIdFor } from '@tracker/core/records/ids';
 import { accountPrefix, readJson } from '@tracker/core/sync/key-value-store';
 import { oneAtATime } from '@tracker/core/sync/one-at-a-time';
-import { usualCardFor } from '@tracker/core/usuals/usual-card';
+import { awaitsChoice, usualCardFor } from '@tracker/core/usuals/usual-card';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { deviceStorage } from '@/services/device-storage';
 import { isRefusal } from '@/services/http';
 import { currentLocale } from '@/services/i18n';
+import { keepPhoto, readPhoto, removePhotos } from '@/services/photo-files';
 import { deviceTimeZone } from '@/utils/time-zone';
 
 import { currentAccount, isCurrent, useAccount, type Account } from './account';
@@ -21,7 +22,8 @@ import { showStorageFailure } from './toast';
 const REPLY_TIMEOUT_MS = 75_000;
 
 export interface OutgoingMessage {
-  request: ChatRequest;
+  /** Without its photo, which waits as a file. */
+  request: Omit<ChatRequest, 'photo'>;
   /** A `blocked` message waits for more allowance; a `failed` one waits for the user. */
   state: 'queued' | 'blocked' | 'failed';
   /** The server's words for why it failed. */
@@ -56,11 +58,17 @@ function keep(account: Account, message: OutgoingMessage): void {
   deviceStorage.set(keyOf(account, message.request.id), JSON.stringify(message)).catch(showStorageFailure);
 }
 
-async function forget(account: Account, messageId: string): Promise<void> {
+function hasPhoto({ kind, text }: ChatRequest): boolean {
+  return kind !== undefined && text === '';
+}
+
+async function forget(account: Account, request: ChatRequest): Promise<void> {
+  const messageId = request.id;
   useOutbox.setState(({ messages }) => ({
-    messages: messages.filter(({ request }) => request.id !== messageId),
+    messages: messages.filter((message) => message.request.id !== messageId),
   }));
   await deviceStorage.removeMany([keyOf(account, messageId)]);
+  if (hasPhoto(request)) await removePhotos(keyOf(account, messageId));
 }
 
 function isPayable({ request, state }: OutgoingMessage): boolean {
@@ -69,17 +77,19 @@ function isPayable({ request, state }: OutgoingMessage): boolean {
 }
 
 async function deliver(account: Account, request: ChatRequest): Promise<void> {
+  const photo = hasPhoto(request) ? await readPhoto(keyOf(account, request.id)) : undefined;
+  if (hasPhoto(request) && !photo) return keep(account, { request, state: 'failed' });
   try {
     // The assistant must see what was logged or deleted before this message.
     await account.replica.push();
     const answer = await account.api<ChatResponse>('POST', '/chat', {
-      body: request,
+      body: { ...request, photo },
       timeoutMs: REPLY_TIMEOUT_MS,
     });
     if (answer.failed) return keep(account, { request, state: 'failed', failure: answer.text });
     if (isCurrent(account)) useAllowance.setState({ allowance: answer.allowance });
     await account.replica.accept(answer.rows);
-    await forget(account, request.id);
+    await forget(account, request);
   } catch (error) {
     if (isRefusal(error, 400, 413, 422, 500)) return keep(account, { request, state: 'failed' });
     if (!isRefusal(error, 402)) throw error;
@@ -112,19 +122,33 @@ export async function loadOutbox(): Promise<void> {
   if (isCurrent(account)) show([...stored.values()]);
 }
 
-export function sendMessage(content: Pick<ChatRequest, 'text' | 'dictated' | 'kind' | 'photo'>): void {
-  const account = currentAccount();
-  const request: ChatRequest = {
+type Content = Pick<ChatRequest, 'text' | 'dictated' | 'kind'>;
+
+function newRequest(content: Content): ChatRequest {
+  return {
     ...content,
     id: randomUUID(),
     locale: currentLocale(),
     sentAt: new Date().toISOString(),
     timeZone: deviceTimeZone(),
   };
+}
+
+export function sendMessage(content: Content): void {
+  const account = currentAccount();
+  const request = newRequest(content);
   keep(account, { request, state: 'queued' });
   const card = content.kind ? null : usualCardFor(request, rowsOf('usualMeal'), rowsOf('mealEntry'));
-  if (card) save({ create: [card] });
+  if (card && !awaitsChoice(rowsOf('chatMessage'))) save({ create: [card] });
   void deliverMessages();
+}
+
+export async function sendPhoto(kind: 'plate' | 'menu', base64: string): Promise<void> {
+  const account = currentAccount();
+  const request = newRequest({ kind, text: '' });
+  await keepPhoto(keyOf(account, request.id), base64);
+  keep(account, { request, state: 'queued' });
+  if (isCurrent(account)) void deliverMessages();
 }
 
 export function retryMessage({ request }: OutgoingMessage): void {
@@ -136,5 +160,5 @@ export function cancelMessage({ request }: OutgoingMessage): void {
   const account = currentAccount();
   const card = account.replica.find({ table: 'card', id: cardIdFor(request.id) });
   if (card) save({ remove: [card] });
-  forget(account, request.id).catch(showStorageFailure);
+  forget(account, request).catch(showStorageFailure);
 }

@@ -1,3 +1,4 @@
+import { mealName } from '../cards/meal';
 import { MESSAGE_WORDS } from '../messages/language';
 import type { Message } from '../messages/message';
 import { covers, overlaps } from '../messages/phrases';
@@ -27,6 +28,23 @@ function isSmallWord(match: NameMatch, { tokens }: Message): boolean {
   return !isWholeToken || tokens.some(({ kind }) => kind === 'word');
 }
 
+/** A usual that was saved by itself goes by the names of its foods. */
+function isNamedAfterFoods({ name, items }: Usual): boolean {
+  return items.length > 0 && name === mealName(items);
+}
+
+/** Words that are also plain foods bring their own amounts: "3 eggs" is not three of a two-egg usual. */
+function countsItsFoods(
+  { marker, times, named, savedName, usuals: [usual] }: Reference,
+  { tokens }: Message,
+): boolean {
+  if (marker || !usual || savedName !== usual.name || !isNamedAfterFoods(usual)) return false;
+  const isAlone = tokens.every(
+    (token) => token.kind === 'stop' || token.kind === 'time' || overlaps(token, named),
+  );
+  return !isAlone && (times !== 1 || usual.items.some(({ quantity }) => quantity !== 1));
+}
+
 function namedReferences(message: Message, usuals: readonly Usual[], accepts: Accepts): Reference[] {
   const references: Reference[] = [];
   for (const match of findNames(message, usuals)) {
@@ -38,7 +56,7 @@ function namedReferences(message: Message, usuals: readonly Usual[], accepts: Ac
       savedName: match.name,
       usuals: [match.usual],
     };
-    if (accepts(reference)) references.push(reference);
+    if (!countsItsFoods(reference, message) && accepts(reference)) references.push(reference);
   }
   return references;
 }
@@ -71,7 +89,14 @@ function markedReference(marker: Token, message: Message, usuals: readonly Usual
     // "My shake" can be the gym shake, but "my chicken" is not the chicken wrap.
     const head = MESSAGE_WORDS[message.language].modifiersGo === 'before' ? 'end' : 'start';
     const said = message.text.slice(named.start, named.end);
-    const candidates = usualsNamedInPart(said, usuals, surroundings.marker === 'habit' ? undefined : head);
+    const candidates =
+      surroundings.marker === 'habit'
+        ? usualsNamedInPart(said, usuals)
+        : usualsNamedInPart(
+            said,
+            usuals.filter((usual) => !isNamedAfterFoods(usual)),
+            head,
+          );
     return { ...surroundings, by: 'part', named, savedName: null, usuals: candidates };
   });
   const known = readings.find((reading) => reading.usuals.length > 0);

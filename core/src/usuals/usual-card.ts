@@ -56,10 +56,16 @@ export function readPlainReference(
   return servings.length === references.length ? { when, servings } : null;
 }
 
-/**
- * The card for a message that is wholly a reference to usuals; the server derives the same one. Not for
- * an answer to the assistant's question, whose count and time are in the message before.
- */
+/** An answer to "which one?" gets no card on the device, as its count and time are in the message before. */
+export function awaitsChoice(messages: readonly Draft<'chatMessage'>[]): boolean {
+  let latest: Draft<'chatMessage'> | undefined;
+  for (const message of messages) {
+    if (message.role === 'assistant' && message.createdAt >= (latest?.createdAt ?? '')) latest = message;
+  }
+  return latest !== undefined && latest.choices.length > 0;
+}
+
+/** The card for a message that is wholly a reference to usuals. The server derives the same one. */
 export function usualCardFor(
   request: ChatRequest,
   usuals: readonly Usual[],

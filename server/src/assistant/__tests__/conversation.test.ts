@@ -190,6 +190,14 @@ describe('saving a usual', () => {
     expect(chat.rows('usualMeal')).toMatchObject([{ id: 'shake', name: 'shake', kcal: 300 }]);
   });
 
+  test('one that goes by the names of its foods does not multiply their amounts', () => {
+    const chat = new Conversation();
+    const [{ kcal } = { kcal: 0 }] = chat.say('2 eggs and toast, save that as a usual').proposedEntries;
+    expect(chat.say('eggs and toast').proposedEntries).toMatchObject([{ kcal, source: 'usual' }]);
+    expect(chat.say('2 eggs and toast').proposedEntries).toMatchObject([{ kcal, source: 'text' }]);
+    expect(chat.say('an egg and toast').proposedEntries[0]?.kcal).toBeLessThan(kcal);
+  });
+
   test('a change for this once leaves the usual as it is', () => {
     const chat = new Conversation();
     chat.say('oatmeal 150 kcal and a banana 100 kcal, save that as my power bowl');

@@ -8,7 +8,7 @@ import { nameKeys } from '@tracker/core/usuals/name-matches';
 import type { FoodMention } from '../../foods/mention';
 import type { Turn } from '../account-view';
 import { lastReply, minutesSince, previousTurn } from '../history';
-import { findTarget } from '../meals/targets';
+import { latestTarget } from '../meals/targets';
 import { EMPTY_READING, type MealPart, type Reading } from '../reading';
 import { figureIn, withUnit, type Figure } from './figures';
 import { mentionsOf } from './parts';
@@ -95,8 +95,8 @@ function asEnergy({ amount, stated }: Figure): FoodMention['stated'] {
 }
 
 /** A figure for what the card could not count. */
-function figureForCard(figure: Figure, cardId: string, turn: Turn): Reading | null {
-  const target = findTarget({ kind: 'card', id: cardId }, turn);
+function figureForCard(figure: Figure, turn: Turn): Reading | null {
+  const target = latestTarget(turn);
   const [said] = target?.uncounted ?? [];
   const { stated } = withUnit(figure, null);
   if (!target || !said || !stated) return null;
@@ -162,6 +162,6 @@ export function readAnswer(message: Message, turn: Turn, read: Read): Reading | 
   if (reply.choices.length > 0) return asked && answerChoice(message, reply, read(asked), turn);
   const figure = bareFigure(message, turn);
   if (!figure) return null;
-  if (reply.cardId) return figureForCard(figure, reply.cardId, turn);
-  return asked && figureForRefused(figure, read(asked));
+  const refused = reply.cardId || !asked ? null : figureForRefused(figure, read(asked));
+  return refused ?? figureForCard(figure, turn);
 }

@@ -13,7 +13,7 @@ import { hasCue, namedParts, readInstructions, type Instruction } from './instru
 import { editsFor } from './item-edits';
 import { matchesOf, matchPart } from './item-matches';
 import { reviseOlderEntry } from './older-entries';
-import { readOccasion } from './parts';
+import { mentionsOf, readOccasion } from './parts';
 import { isAboutTarget, MOST_STRAY_WORDS } from './relevance';
 import { namesFood, saysAte, tokensOf, without } from './texts';
 import { usualMentions } from './usual-mentions';
@@ -114,6 +114,14 @@ function removeDenied(message: Message, target: Target, turn: Turn): Revision | 
   return { target: target.ref, edits: [{ kind: 'remove', items: matches.flatMap(({ items }) => items) }] };
 }
 
+/** "My breakfast with a banana instead of toast" tells a whole meal, even while that usual's card is up. */
+function startsAfresh(message: Message, turn: Turn): boolean {
+  const [first] = usualMentions(message, turn);
+  if (first?.start !== 0) return false;
+  const isJoined = message.tokens.find(({ start }) => start >= first.end)?.kind === 'joiner';
+  return isJoined || mentionsOf(readOccasion(message, turn).parts).some(({ role }) => role !== 'main');
+}
+
 /** A change to the last card or to a logged entry. Null when the message is something else. */
 export function readCorrection(
   whole: Message,
@@ -130,6 +138,7 @@ export function readCorrection(
   }
 
   const instructions = readInstructions(message, turn);
+  if (startsAfresh(message, turn)) return null;
   const revision =
     (target && (reviseTarget(message, instructions, target, turn) ?? removeDenied(whole, target, turn))) ??
     reviseOlderEntry(message, instructions, turn);

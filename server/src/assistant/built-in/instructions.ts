@@ -5,7 +5,7 @@ import type { Span } from '@tracker/core/text/cues';
 import type { Turn } from '../account-view';
 import type { MealPart } from '../reading';
 import { isBare, readOccasion } from './parts';
-import { partOfMessage, without } from './texts';
+import { partOfMessage, saysAte, tokensOf, without } from './texts';
 import { TALK_WORDS } from './words/all';
 import type { CorrectionWords } from './words/talk-words';
 
@@ -16,6 +16,8 @@ type Action = 'swap' | 'remove' | 'add' | 'fix';
 export interface Instruction {
   action: Action;
   cues: Set<Cue>;
+  /** A cue to fix comes no later than its foods, unlike in "had a burger, it was huge". */
+  leadsWithFix: boolean;
   /** Its words without the cues. */
   rest: Message;
   parts: MealPart[];
@@ -89,6 +91,14 @@ function grouped(clauses: CuedClause[]): CuedClause[][] {
   return groups;
 }
 
+function fixComesFirst(clauses: CuedClause[], bare: Message): boolean {
+  const fixAt =
+    clauses.find((clause) => clause.cues.has('fix') || clause.cues.has('itWas'))?.start ?? Infinity;
+  const hasWordsBefore = tokensOf(bare, 'word').some(({ end }) => end <= fixAt);
+  const isApology = !tokensOf(bare, 'word').some(({ start }) => start >= fixAt) && !saysAte(bare);
+  return fixAt < Infinity && (!hasWordsBefore || isApology);
+}
+
 export function readInstructions(message: Message, turn: Turn): Instruction[] {
   const clauses = clausesOf(message, TALK_WORDS[message.language].correction);
   if (/^[+&]/.test(message.key)) clauses[0]?.cues.add('also');
@@ -97,6 +107,7 @@ export function readInstructions(message: Message, turn: Turn): Instruction[] {
     message,
     groups.flat().flatMap(({ spans }) => spans),
   );
+  const leadsWithFix = fixComesFirst(clauses, bare);
   return groups.map((group) => {
     const cues = new Set(group.flatMap((clause) => [...clause.cues]));
     const action = actionOfAll(group);
@@ -110,7 +121,7 @@ export function readInstructions(message: Message, turn: Turn): Instruction[] {
           )
         : bare;
     const rest = partOfMessage(source, group[0]?.start ?? 0, group.at(-1)?.end);
-    return { action, cues, rest, parts: readOccasion(rest, turn).parts };
+    return { action, cues, leadsWithFix, rest, parts: readOccasion(rest, turn).parts };
   });
 }
 

@@ -7,6 +7,7 @@ import type { Turn } from '../account-view';
 import type { MealReading } from '../reading';
 import { hasFood, isBare, readOccasion } from './parts';
 import { readRepeat } from './repeats';
+import { readSecondThoughts } from './second-thoughts';
 import { isBreak, partOfMessage } from './texts';
 
 /** The time phrases that are about one occasion, by their positions among the tokens. */
@@ -75,8 +76,8 @@ function boundary(earlier: TimeGroup, later: TimeGroup, message: Message): numbe
 /** The eating occasions in the clauses that tell of eating. Each needs a time and a food of its own. */
 export function readOccasions(message: Message, turn: Turn): MealReading[] {
   const groups = timeGroups(message.tokens);
-  const repeat = groups.length <= 2 ? readRepeat(message, turn) : null;
-  if (repeat) return [repeat];
+  const single = groups.length <= 2 ? (readRepeat(message, turn) ?? readSecondThoughts(message, turn)) : null;
+  if (single) return [single];
   const cuts = groups.slice(1).map((later, at) => boundary(groups[at]!, later, message));
   const pieces = [0, ...cuts].map((start, at) => readOccasion(partOfMessage(message, start, cuts[at]), turn));
   for (const [at, piece] of pieces.entries())

@@ -4,6 +4,7 @@ import { whenOf } from '@tracker/core/messages/when';
 
 import type { Turn } from '../account-view';
 import { mealAt } from '../meals/earlier-meals';
+import type { Likeness } from '../meals/item-foods';
 import { entryTarget, recentEntries } from '../meals/targets';
 import type { Edit, Revision } from '../reading';
 import { hasCue, namedParts, type Instruction } from './instructions';
@@ -17,7 +18,8 @@ const ENTRIES_SEARCHED = 20;
 function asksForChange(message: Message, instructions: Instruction[]): boolean {
   if (hasCue(instructions, 'erase')) return true;
   if (saysAte(message)) return false;
-  const givesFigure = tokensOf(message, 'measure').length > 0 && message.tokens[0]?.kind !== 'time';
+  const opensWithMeal = timeHints(message.tokens.slice(0, 2)).some(({ slot }) => slot);
+  const givesFigure = tokensOf(message, 'measure').length > 0 && !opensWithMeal;
   return hasCue(instructions, 'fix', 'swap') || (hasCue(instructions, 'is') && givesFigure);
 }
 
@@ -30,6 +32,8 @@ export function reviseOlderEntry(message: Message, instructions: Instruction[], 
   const isErasing = instruction.cues.has('erase');
   const when = whenOf(timeHints(instruction.rest.tokens), turn.request);
   const parts = namedParts(instruction);
+  // With a day named, "the pasta" can be that day's spaghetti.
+  const naming: Likeness[] = when.day || isErasing ? ['same', 'akin'] : ['same'];
   const isOnDay = ({ day }: { day: string }): boolean =>
     when.day ? day === when.day : isErasing || day === turn.today;
   const entries =
@@ -40,7 +44,7 @@ export function reviseOlderEntry(message: Message, instructions: Instruction[], 
   for (const entry of entries.slice(0, ENTRIES_SEARCHED)) {
     const target = entryTarget(entry, turn);
     if (!target) continue;
-    if (parts.length > 0 && !parts.some((part) => matchPart(part, target, turn).likeness === 'same'))
+    if (parts.length > 0 && !parts.some((part) => naming.includes(matchPart(part, target, turn).likeness)))
       continue;
     const edits: Edit[] =
       parts.length === 0 && isErasing

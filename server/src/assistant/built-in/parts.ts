@@ -1,3 +1,4 @@
+import { MESSAGE_WORDS } from '@tracker/core/messages/language';
 import { messageIn, type Message } from '@tracker/core/messages/message';
 import { overlaps } from '@tracker/core/messages/phrases';
 import { timeHints, type Token } from '@tracker/core/messages/tokens';
@@ -11,6 +12,7 @@ import type { Turn } from '../account-view';
 import type { MealPart, MealReading, UsualPart } from '../reading';
 import { blanked, foodsIn, isPlaced, tokensOf } from './texts';
 import { usualMentions } from './usual-mentions';
+import { TALK_WORDS } from './words/all';
 
 /** An amount or a figure with no food of its own. */
 export function isBare(mention: FoodMention): boolean {
@@ -58,6 +60,25 @@ function isHiddenFromFoods(token: Token): boolean {
   return token.kind === 'time' && Object.keys(token.hint).some((fact) => fact !== 'slot');
 }
 
+/** After a usual, the toast of "with a banana instead of toast" is one of its parts to leave out. */
+function swappedOut(
+  { text, key, language }: Message,
+  start: number,
+  end: number | undefined,
+  turn: Turn,
+): FoodMention[] {
+  const cue = TALK_WORDS[language].correction.swap.find(key.slice(start, end));
+  if (!cue) return [];
+  const isNamedFirst = MESSAGE_WORDS[language].countsGo === 'after';
+  const words = isNamedFirst ? text.slice(start, start + cue.start) : text.slice(start + cue.end, end);
+  const mention = foodsIn(words, language, turn)
+    .filter(isPlaced)
+    .at(isNamedFirst ? -1 : 0);
+  const isDropped =
+    mention && !foodsIn(text.slice(start, end), language, turn).some(({ said }) => said === mention.said);
+  return isDropped ? [{ ...mention, role: 'without' }] : [];
+}
+
 /** The usuals and foods of one eating occasion, in order, and its time. */
 export function readOccasion(message: Message, turn: Turn): MealReading {
   const references = usualMentions(message, turn);
@@ -65,7 +86,10 @@ export function readOccasion(message: Message, turn: Turn): MealReading {
   const when = whenOf(timeHints(free), turn.request);
   const text = blanked(message.text, free.filter(isHiddenFromFoods));
   const foodsBetween = (start: number, end?: number): MealPart[] =>
-    foodsIn(text.slice(start, end), message.language, turn)
+    [
+      ...foodsIn(text.slice(start, end), message.language, turn),
+      ...(start > 0 ? swappedOut(message, start, end, turn) : []),
+    ]
       .flatMap((mention) => withoutSmallWords(mention, message))
       .map((mention) => ({ kind: 'food', mention }));
   const parts = references.flatMap((reference, at) => [

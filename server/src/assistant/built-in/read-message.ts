@@ -1,9 +1,8 @@
 import { messageIn, parseMessage, type Message } from '@tracker/core/messages/message';
 import { foldText } from '@tracker/core/text/cues';
-import { readPlainReference, type PlainReference } from '@tracker/core/usuals/usual-card';
+import { awaitsChoice, readPlainReference, type PlainReference } from '@tracker/core/usuals/usual-card';
 
 import type { Turn } from '../account-view';
-import { lastReply } from '../history';
 import { readMemory } from '../memory/read-memory';
 import { readQuestion } from '../questions/read-question';
 import { EMPTY_READING, type MealPart, type MealReading, type Reading, type Remark } from '../reading';
@@ -86,7 +85,7 @@ export function readMessage(turn: Turn): Reading {
   const whole = parseMessage(request.text, request.locale);
   // The device has made this very card already, unless the assistant was waiting for an answer.
   const plain = readPlainReference(whole, request, account.usuals, account.entries);
-  if (plain && !lastReply(turn)?.choices.length) return plainReading(plain, turn);
+  if (plain && !awaitsChoice(account.messages)) return plainReading(plain, turn);
 
   const concern = readConcern(request.text, request.locale);
   const saving = readSaving(whole);

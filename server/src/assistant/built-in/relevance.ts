@@ -80,12 +80,21 @@ function isSwap({ instruction, matches, isTimed, isSameMeal }: Weighed): boolean
   return isSameMeal && matches.length === 1 && tokensOf(instruction.rest, 'word').length <= MOST_STRAY_WORDS;
 }
 
-function isFix({ instruction: { cues, rest }, matches, isFixed, isSameMeal, isPending }: Weighed): boolean {
+function isFix({
+  instruction: { cues, rest, leadsWithFix },
+  matches,
+  isFixed,
+  isSameMeal,
+  isPending,
+}: Weighed): boolean {
   const describes = cues.has('is') && !saysAte(rest);
-  if (!matches.some(isNewFood)) return isFixed || describes || (isPending && isSameMeal && !saysAte(rest));
+  if (!matches.some(isNewFood))
+    return (
+      leadsWithFix || (isFixed && !saysAte(rest)) || describes || (isPending && isSameMeal && !saysAte(rest))
+    );
   // "Dinner was a curry" tells of a meal, whatever card is up.
   if (tokensOf(rest, 'time').length > 0 && !cues.has('fix')) return false;
-  return isSameMeal && (isFixed || (describes && matches.every(({ likeness }) => likeness)));
+  return isSameMeal && (leadsWithFix || (describes && matches.every(({ likeness }) => likeness)));
 }
 
 /** Whether an instruction is about the target at all, rather than the start of another meal. */

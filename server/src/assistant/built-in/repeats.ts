@@ -5,7 +5,7 @@ import { namesDay, whenOf } from '@tracker/core/messages/when';
 
 import type { Turn } from '../account-view';
 import type { MealReading } from '../reading';
-import { hasFood, readOccasion } from './parts';
+import { hasFood, mentionsOf, readOccasion } from './parts';
 import { isBreak, numbersIn, partOfMessage, tokensOf, without } from './texts';
 
 /** The run of tokens around one, between breaks. */
@@ -25,21 +25,20 @@ export function readRepeat(message: Message, turn: Turn): MealReading | null {
   const times = phrase.filter((token) => token.kind === 'time');
   const sourceGoesFirst = cue.kind === 'again' || MESSAGE_WORDS[message.language].timesGoFirst;
   const source = sourceTimes(times, cue, sourceGoesFirst);
-  if (hasFood(readOccasion(inner, turn))) {
+  const foods = readOccasion(inner, turn);
+  if (hasFood(foods)) {
     return cue.kind === 'same' && source.length > 0
       ? readOccasion(without(message, [...source, cue]), turn)
       : null;
   }
   const isSaidOutright = cue.kind === 'same' || source.length > 0 || tokensOf(inner, 'filler').length > 0;
-  if (!isSaidOutright || tokensOf(inner, 'word').length > (source.length > 0 ? 1 : 0)) return null;
+  const leavesOut = mentionsOf(foods.parts).some(({ role }) => role === 'without');
+  const hasStrayWords = !leavesOut && tokensOf(inner, 'word').length > (source.length > 0 ? 1 : 0);
+  if (!isSaidOutright || hasStrayWords) return null;
 
-  const rest = readOccasion(
-    without(
-      message,
-      phrase.filter((token) => token.kind !== 'time' || source.includes(token)),
-    ),
-    turn,
-  );
+  const isUsedUp = (token: Token): boolean =>
+    token.kind === 'time' ? source.includes(token) : !leavesOut || token === cue || token.kind === 'number';
+  const rest = readOccasion(without(message, phrase.filter(isUsedUp)), turn);
   const from = whenOf(timeHints(source), turn.request);
   if (source.length === 0 && hasFood(rest)) return null;
   const repeated = { ...from, slot: from.slot ?? (from.day ? rest.when.slot : null) };

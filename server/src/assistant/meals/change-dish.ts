@@ -53,8 +53,14 @@ export function leaveOut(items: MealItem[], mention: FoodMention, context: ItemC
   return lighter ? served(lighter) : served(items, { snags: [{ kind: 'notInMeal', name: mention.said }] });
 }
 
-/** Puts a food in place of the like part of a dish, as oat milk in a latte. Null when no dish has one. */
+/** Puts a food in place of its like: oat milk in a latte, two eggs for a usual's three. Null if it has none. */
 export function swapInside(items: MealItem[], mention: FoodMention, context: ItemContext): Served | null {
   const { index, likeness } = nearestItem(items, mention, context);
-  return likeness === 'inside' ? changeInside(items, index, mention, context) : null;
+  if (likeness === 'inside') return changeInside(items, index, mention, context);
+  const item = items[index];
+  if (!item?.usualMealId || !item.foodId || (likeness === 'same' && (mention.amount?.quantity ?? 1) === 1))
+    return null;
+  const amount = mention.amount ?? { quantity: item.quantity, unit: item.unit };
+  const swapped = resolveFoods([{ ...mention, amount, role: 'main' }], context);
+  return served(items.toSpliced(index, 1, ...swapped.items), { foods: swapped.foods });
 }

@@ -26,9 +26,12 @@ function likeness(item: MealItem, mention: FoodMention, context: ItemContext): L
   const [dish, named] = [listedFoodOf(item, context), source?.listed];
   if (!dish || !named) return null;
   if (baseKeyOf(dish) === baseKeyOf(named)) return 'akin';
+  // "The coffee" is the flat white, since its key names the group that the flat white is in.
+  const isGeneric = dish.group.split('-').some((word) => word === named.key || word === `${named.key}s`);
+  if (isGeneric && mention.role === 'main') return 'akin';
   if (partOf({ listed: dish, amount: item }, named)) return 'inside';
-  const words = new Set(dish.key.split('-'));
-  return dish.group === named.group && named.key.split('-').some((word) => words.has(word)) ? 'akin' : null;
+  const sharesWord = named.key.split('-').some((word) => dish.key.split('-').includes(word));
+  return isGeneric || (sharesWord && dish.group === named.group) ? 'akin' : null;
 }
 
 /** The position of the item that is most like the food, the last of equals, and how like it is. */

@@ -10,6 +10,7 @@ import type { MealPart, UsualPart } from '../reading';
 import { adjustItems } from './adjust-items';
 import { leaveOut, swapInside } from './change-dish';
 import { mealAt } from './earlier-meals';
+import { nearestItem } from './item-foods';
 import { append, served, succeed, type ItemContext, type Served } from './served';
 
 const MOST_CHOICES = 4;
@@ -51,12 +52,15 @@ function serveWhole(part: Exclude<MealPart, { kind: 'food' }>, turn: Turn, conte
 
 /** Foods that follow settled items change those items, until the first that stands on its own. */
 function serveFoods(meal: Served, mentions: FoodMention[], context: ItemContext): Served {
-  const [first, ...others] = mentions;
+  const known = { ...context, drafts: [...context.drafts, ...meal.foods] };
+  const leavesOutItem = (mention: FoodMention): boolean =>
+    mention.role === 'without' && nearestItem(meal.items, mention, known).likeness === 'same';
+  const first = mentions.find(leavesOutItem) ?? mentions[0];
   if (!first) return meal;
+  const others = mentions.filter((mention) => mention !== first);
   if (first.role === 'main' || meal.items.length === 0) {
     return append(meal, { ...resolveFoods(mentions, context), snags: [] });
   }
-  const known = { ...context, drafts: [...context.drafts, ...meal.foods] };
   const changed =
     first.role === 'without' ? leaveOut(meal.items, first, known) : swapInside(meal.items, first, known);
   const next = changed

@@ -182,6 +182,7 @@ export const en: TalkWords = {
     denied: cues("(wasn't|weren't|isn't|not) (mine|for me)|was for ~|was (my|his|her) ~'s$"),
     only: cues('just|only'),
     each: cues('each|apiece|per (piece|one|slice)'),
+    rather: cues('^(no wait|wait no|scratch that|or rather|make that)|^[sorry|oops|no] i (mean|meant)'),
     also: cues(
       '^[oh|and] (can|could) (you|u) [please|also] add|^please add',
       '^[oh|ah|ok|oops|sorry|wait|actually] (and|plus|also|add) [also|add]|^(with|throw in|include)',

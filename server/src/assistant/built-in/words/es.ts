@@ -126,6 +126,7 @@ export const es: TalkWords = {
     denied: cues('no$|no era (mí(o|a)|para mí)'),
     only: cues('solo|nada más'),
     each: cues('cada (un(o|a)|unidad)|por (unidad|pieza)'),
+    rather: cues('^(mejor dicho|digo|no espera)|^[perdón] (quise|quería) decir'),
     also: cues(
       '^[ah|ay|uy|oh] (y|e|más|también|además|con) [también|además]|(añade|agrega|suma)[le|me]|también',
     ),

@@ -120,6 +120,7 @@ export const fr: TalkWords = {
     denied: cues('non$|pas (à|pour) moi'),
     only: cues('juste|seulement|que'),
     each: cues("chacun*|pièce|l'unité"),
+    rather: cues('^(non attends|ou plutôt)|^[pardon] je (veux|voulais) dire'),
     also: cues('^[ah|oh|oups] (et|plus|aussi|avec) [aussi]|(ajoute|rajoute)[z|r]|aussi|en plus'),
     withIt: cues(
       "[j'ai] (oublié|oubliais) [de (dire|noter|préciser)]|avec (ça|cela)|avec$",

@@ -36,6 +36,8 @@ export interface CorrectionWords {
   cancel: Cues;
   /** "Actually", "sorry", "make that". */
   fix: Cues;
+  /** Takes back what the same message has just said: "no wait", "I mean". */
+  rather: Cues;
   /** "It was", which can put another food in the card's place. */
   itWas: Cues;
   /** "Is" and "was" after an item's name. */
