@@ -103,6 +103,9 @@ const ROUTE_SCENES = Object.entries({ ...TAB_ROUTES, ...PAGE_ROUTES }).flatMap(
   },
 );
 
+// The last thing that the app fetches when it opens.
+const HAS_SERVER_CONFIG = `JSON.parse(localStorage.device ?? 'null')?.state.server`;
+
 const CHAT = { path: '/conversation', rows: livedIn };
 
 /** Sheets and states that no URL leads to. */
@@ -130,8 +133,7 @@ const STATE_SCENES: Scene[] = [
     ],
     before: proposeMeal,
     act: async ({ page }) => {
-      await page.getByTestId('remaining').waitFor();
-      await page.waitForLoadState('networkidle');
+      await page.waitForFunction(HAS_SERVER_CONFIG);
       await page.context().setOffline(true);
     },
   },
@@ -184,7 +186,7 @@ const STATE_SCENES: Scene[] = [
         route.fulfill({ json: { ...(await (await route.fetch()).json()), hasModel: true } }),
       ),
     act: async (stage) => {
-      await stage.page.waitForLoadState('networkidle');
+      await stage.page.waitForFunction(HAS_SERVER_CONFIG);
       await type(stage, SAYINGS[stage.locale].meal);
     },
   },

@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Copy } from '@/components/copy';
 import { Icon } from '@/components/icon';
@@ -40,39 +39,40 @@ export function TabDock({ state, navigation, insets }: BottomTabBarProps): React
   };
 
   return (
-    <View onLayout={({ nativeEvent }) => useToast.setState({ clearance: nativeEvent.layout.height })}>
+    <Strip
+      style={{ paddingBottom: isKeyboardOpen ? 0 : insets.bottom }}
+      onLayout={({ nativeEvent }) => useToast.setState({ clearance: nativeEvent.layout.height })}
+    >
       {!isWide && current === 'Today' && <TodayUsualChips />}
       {!isWide && (current === 'Today' || current === 'Chat') && (
         <Composer onSent={() => navigation.navigate('Chat')} />
       )}
       {!isKeyboardOpen && (
-        <Strip style={{ paddingBottom: insets.bottom }}>
-          <TabList role="tablist">
-            {names
-              .filter((name) => !isWide || name !== 'Chat')
-              .map((name) => {
-                const isOn = name === current;
-                const ink = isOn ? 'action' : 'copyQuiet';
-                const label = t(`common.tab.${name}`);
-                return (
-                  <TabButton
-                    key={name}
-                    role="tab"
-                    label={label}
-                    isOn={isOn}
-                    surface={isOn ? 'actionWash' : undefined}
-                    onPress={() => open(name)}
-                  >
-                    <Icon name={isOn ? ICONS[name] : `${ICONS[name]}-outline`} ink={ink} />
-                    <Copy kind="caption" ink={ink} align="center" maxFontSizeMultiplier={1.3}>
-                      {label}
-                    </Copy>
-                  </TabButton>
-                );
-              })}
-          </TabList>
-        </Strip>
+        <TabList role="tablist">
+          {names
+            .filter((name) => !isWide || name !== 'Chat')
+            .map((name) => {
+              const isOn = name === current;
+              const ink = isOn ? 'action' : 'copyQuiet';
+              const label = t(`common.tab.${name}`);
+              return (
+                <TabButton
+                  key={name}
+                  role="tab"
+                  label={label}
+                  isOn={isOn}
+                  surface={isOn ? 'actionWash' : undefined}
+                  onPress={() => open(name)}
+                >
+                  <Icon name={isOn ? ICONS[name] : `${ICONS[name]}-outline`} ink={ink} />
+                  <Copy kind="caption" ink={ink} align="center" maxFontSizeMultiplier={1.3}>
+                    {label}
+                  </Copy>
+                </TabButton>
+              );
+            })}
+        </TabList>
       )}
-    </View>
+    </Strip>
   );
 }

@@ -27,7 +27,7 @@ export const Strip = styled.View`
 export const TabList = styled(Column)`
   flex-direction: row;
   gap: 4px;
-  padding: 8px 12px;
+  padding: 6px 12px 8px;
 `;
 
 export const TabButton = styled(Tap)`

@@ -9,7 +9,7 @@ import { useWindowSize } from '@/hooks/use-window-size';
 import { later } from './later';
 import type { TabParams } from './routes';
 import { TabDock } from './tab-dock';
-import { ChatPane, SideBySide, TodayPane } from './tabs.styles';
+import { ChatPane, SideBySide, Strip, TodayPane } from './tabs.styles';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const ChatScreen = later('ChatScreen');
@@ -22,8 +22,10 @@ function TodayBesideChat(): ReactNode {
       </TodayPane>
       <ChatPane>
         <ChatScreen />
-        <TodayUsualChips />
-        <Composer />
+        <Strip style={{ paddingBottom: 4 }}>
+          <TodayUsualChips />
+          <Composer />
+        </Strip>
       </ChatPane>
     </SideBySide>
   );

@@ -33,7 +33,7 @@ export function Paper({ style }: BottomSheetBackgroundProps): ReactNode {
 const GrabberBar = styled.View`
   width: 40px;
   height: 4px;
-  margin: 12px 0 8px;
+  margin: 12px 0 4px;
   align-self: center;
   border-radius: 2px;
   background-color: ${({ theme }) => theme.colors.controlEdge};

@@ -58,7 +58,11 @@ export function Sheet({ title, onClose, hasChanges = false, children }: SheetPro
           >
             <BottomSheetScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: 20 + insets.bottom }}
+              contentContainerStyle={{
+                paddingHorizontal: gutter,
+                paddingTop: 4,
+                paddingBottom: 20 + insets.bottom,
+              }}
             >
               <Stack $gap={16}>
                 <Row>

@@ -42,7 +42,7 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactNode
   return (
     <ListRow
       {...row}
-      label={row.title}
+
       role="switch"
       isOn={isOn}
       onPress={() => onChange(!isOn)}

@@ -15,7 +15,7 @@ const POLL_MS = 5000;
 // Left alone, NetInfo would probe one of Google's hosts.
 NetInfo.configure({
   reachabilityUrl: `${API_URL}/health`,
-  reachabilityMethod: 'GET',
+
   reachabilityTest: async ({ ok }) => ok,
 });
 

@@ -51,7 +51,7 @@ export function ChatScreen(): ReactNode {
           justifyContent: 'flex-end',
           paddingHorizontal: gutter - 4,
           paddingTop: 12,
-          paddingBottom: 4,
+          paddingBottom: 12,
         }}
       >
         <Column>

@@ -5,7 +5,7 @@ import { RADIUS } from '@/constants/theme';
 
 export const Tray = styled(Column)`
   gap: 8px;
-  padding: 8px 12px;
+  padding: 8px 12px 4px;
 `;
 
 export const Capsule = styled.View<{ $isBlocked: boolean }>`
@@ -15,7 +15,7 @@ export const Capsule = styled.View<{ $isBlocked: boolean }>`
   border-radius: ${RADIUS.lead}px;
   border-width: 1px;
   border-color: ${({ theme }) => theme.colors.controlEdge};
-  background-color: ${({ theme, $isBlocked }) => ($isBlocked ? theme.colors.well : theme.colors.panel)};
+  background-color: ${({ theme, $isBlocked }) => ($isBlocked ? theme.colors.well : theme.colors.page)};
 `;
 
 /** About five lines, after which the field scrolls. */

@@ -42,6 +42,7 @@ export function EntryItems({ editor, open, onOpen }: EntryItemsProps): ReactNode
           <Fragment key={position}>
             {position > 0 && <Rule style={{ marginHorizontal: 12 }} />}
             <ListRow
+              label={[item.current.name, noteFor(item.current), format.kcal(item.current.kcal)].join(', ')}
               title={item.current.name}
               detail={noteFor(item.current)}
               isOn={isOpen}

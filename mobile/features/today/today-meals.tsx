@@ -25,7 +25,7 @@ function EntryRow({ entry }: { entry: MealEntry }): ReactNode {
   );
   return (
     <MealRow
-      label={`${entry.name}, ${time}, ${kcal}`}
+      label={[entry.name, time, ...macros, kcal].join(', ')}
       heldSurface="well"
       onPress={() => navigation.navigate('Entry', { id: entry.id })}
     >
