@@ -6,6 +6,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { accountApi } from '@/services/account-api';
 import { deviceStorage } from '@/services/device-storage';
+import { removePhotos } from '@/services/photo-files';
 import { readTokens, writeTokens } from '@/services/token-vault';
 import { deviceTimeZone } from '@/utils/time-zone';
 
@@ -53,5 +54,7 @@ export async function endSession({ erase }: { erase: boolean }): Promise<void> {
   const { userId } = currentAccount();
   closeAccount(userId, false);
   await writeTokens(null);
-  if (erase) await deviceStorage.removeMany(await deviceStorage.keys(accountPrefix(userId)));
+  if (!erase) return;
+  await deviceStorage.removeMany(await deviceStorage.keys(accountPrefix(userId)));
+  await removePhotos(accountPrefix(userId));
 }

@@ -24,6 +24,7 @@ export const FIELD = {
   minHeight: 44,
   maxHeight: 132,
   paddingVertical: 11,
-  paddingHorizontal: 12,
+  paddingLeft: 12,
+  paddingRight: 2,
   borderRadius: RADIUS.bubble,
 };

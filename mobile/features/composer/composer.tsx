@@ -76,13 +76,30 @@ export function Composer({ onSent }: { onSent?: () => void }): ReactNode {
             onPress={dictation.toggle}
           />
         )}
-        <IconButton
-          look="filled"
-          icon={gate.isBlocked ? 'lock-closed' : 'arrow-up'}
-          label={t('chat.send')}
-          disabled={!canSend}
-          onPress={send}
-        />
+        {/* These give way to Send, so that the field stays wide enough on a small phone. */}
+        {isEmpty && (
+          <>
+            <IconButton
+              icon="camera-outline"
+              label={t('camera.open')}
+              onPress={() => navigation.navigate('Camera', { mode: 'plate' })}
+            />
+            <IconButton
+              icon="scan-outline"
+              label={t('camera.scan')}
+              onPress={() => navigation.navigate('Camera', { mode: 'label' })}
+            />
+          </>
+        )}
+        {(!isEmpty || gate.isBlocked) && (
+          <IconButton
+            look="filled"
+            icon={gate.isBlocked ? 'lock-closed' : 'arrow-up'}
+            label={t('chat.send')}
+            disabled={!canSend}
+            onPress={send}
+          />
+        )}
       </Capsule>
       {gate.question}
     </Tray>

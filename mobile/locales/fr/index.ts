@@ -5,6 +5,10 @@ import entry from './entry.json';
 import paywall from './paywall.json';
 import phone from './phone.json';
 import settings from './settings.json';
+import plan from './plan.json';
+import session from './session.json';
+import calendar from './calendar.json';
+import trends from './trends.json';
 import today from './today.json';
 import units from './units.json';
 import welcome from './welcome.json';
@@ -17,6 +21,10 @@ export const translation = {
   paywall,
   phone,
   settings,
+  plan,
+  session,
+  calendar,
+  trends,
   today,
   units,
   welcome,
