@@ -76,6 +76,12 @@ const ALWAYS_SAID: readonly Trait[] = [
   'breaded',
 ];
 
+function replaces(asked: Trait, own: Trait): boolean {
+  // "Cooked" takes nothing away from "fried".
+  if (asked === 'cooked') return own === 'raw' || own === 'dry';
+  return EXCLUSIVE.some((set) => set.includes(asked) && set.includes(own));
+}
+
 function isContradicted(trait: Trait, wanted: readonly Trait[]): boolean {
   return OPPOSITES.some(
     (pair) => pair.includes(trait) && wanted.some((other) => other !== trait && pair.includes(other)),
@@ -109,10 +115,7 @@ export function variantWith(food: CatalogueFood, asked: readonly Trait[]): Catal
   const own = food.traits ?? [];
   if (asked.every((trait) => own.includes(trait))) return food;
   // A variant that was named keeps what its name implies. The base's traits are only defaults.
-  const isReplaced = (trait: Trait): boolean =>
-    EXCLUSIVE.some(
-      (set) => set.includes(trait) && asked.some((other) => other !== 'cooked' && set.includes(other)),
-    );
+  const isReplaced = (trait: Trait): boolean => asked.some((other) => replaces(other, trait));
   const kept = food.variantOf ? own.filter((trait) => !isReplaced(trait) && !asked.includes(trait)) : [];
   const wanted = [...new Set([...kept, ...asked])];
   const fitOfMember = (member: CatalogueFood): number =>

@@ -65,6 +65,7 @@ describe('which food', () => {
     ['es', 'bocadillo de jamón y queso', ['ham-and-cheese-baguette']],
     ['es', 'un platano y leche desnatada', ['banana', 'milk-skim']],
     ['fr', 'poulet rôti haricots verts', ['chicken-roast', 'green-beans']],
+    ['fr', 'thé infusé', ['tea']],
     ['fr', 'du maïs mais pas de beurre', ['corn']],
     ['ja', 'パンナコッタを食べた', ['panna-cotta']],
     ['ja', 'ﾊﾞﾅﾅとyogurt', ['banana', 'yogurt']],

@@ -130,7 +130,8 @@ export function chooseFood(
   let listed = variantWith(named, [...said, ...lent]);
   for (const part of parts.filter((each) => !covered.has(each))) {
     const traits = traitsOfPart(part, listed);
-    const variant = traits.length > 0 ? variantWith(listed, [...said, ...traits]) : listed;
+    const variant =
+      traits.length > 0 ? variantWith(listed, [...said, ...lexicon.traitsIn(head.atoms), ...traits]) : listed;
     // A near miss would hide the part, which the resolver can count exactly.
     if (
       variant === listed ||

@@ -27,6 +27,7 @@ export function isPlain(food: CatalogueFood): boolean {
 /** Where bare neighbours are as often a list ("poulet riz"), only these pairs are one food. */
 function clearlyDescribes(describing: CatalogueFood, head: CatalogueFood): boolean {
   if (givesWayTo(head, describing)) return true;
+  if (head.key === 'sauce' || (head.key === 'pizza' && isKind(describing, 'dish'))) return true;
   if (isKind(head, 'filled')) return isKind(describing, 'protein', 'cheese', 'vegetable', 'seasoning');
   return isKind(head, 'treat', 'drink') && isKind(describing, 'fruit', 'seasoning');
 }

@@ -103,6 +103,12 @@ export class Lexicon {
     return head ? this.stemOf(head) : '';
   }
 
+  /** The traits that a name spells out: "boiled potatoes". */
+  traitsIn(atoms: readonly Atom[]): Trait[] {
+    const meanings = atoms.map((atom) => this.senses.get(this.stemOf(atom))?.[0]?.meaning);
+    return meanings.flatMap((meaning) => (meaning?.role === 'trait' ? meaning.trait : []));
+  }
+
   contentWords(atoms: readonly Atom[]): string[] {
     return atoms.filter((atom) => !this.isConnecting(atom)).map((atom) => this.stemOf(atom));
   }

@@ -32,6 +32,10 @@ function isFoodMeaning(meaning: Meaning | undefined): boolean {
   return meaning?.role === 'food' || meaning?.role === 'own';
 }
 
+function hasFood({ matches }: Attempt): boolean {
+  return matches.some((match) => match.meanings.some(isFoodMeaning));
+}
+
 /** A food that another Latin language names, such as "mantequilla" in an English sentence. */
 function borrowedMeaning(atom: Atom, language: Language): Meaning | undefined {
   return LATIN_LANGUAGES.filter((other) => other !== language)
@@ -125,11 +129,10 @@ export function tokenise(text: string, locale: Locale, ownFoods: readonly FoodDr
   const [likeliest, ...others] = likelyLanguages(atoms, locale);
   let best = attempt(text, atoms, likeliest, ownFoods, true);
   for (const language of others) {
-    const hasFood = best.matches.some((match) => isFoodMeaning(match.meanings[0]));
-    if (best.foreignShare <= (hasFood || atoms.length === 1 ? FOREIGN_SHARE : 0)) break;
+    if (best.foreignShare <= (hasFood(best) || atoms.length === 1 ? FOREIGN_SHARE : 0)) break;
     // Mended, a rare word of one language would pass for a food of another.
     const other = attempt(text, atoms, language, ownFoods, false);
-    if (other.foreignShare < best.foreignShare / 2) best = other;
+    if (other.foreignShare < best.foreignShare / 2 && (hasFood(other) || !hasFood(best))) best = other;
   }
   const tokens: Token[] = [];
   joinUnknown(best.matches).forEach((match, at, matches) => {

@@ -31,7 +31,7 @@ export const FRENCH: Language = {
     link: 'de, d, au, à la, à l, à',
     noise: `petit déj, petit déjeuner, déjeuner, dîner, souper, goûter, repas, dessert, entrée, collation, apéro, encas, en cas, plat, boisson,
       environ, à peu près, juste, seulement, presque, x, frais, fraîche, chaud(|e), froid(|e), bon(|ne), râpé(|e), coupé(|e), émincé(|e), bio,
-      tout, rien, beaucoup, reste, poids, glaçon, sans sel, mdr, salut, bonjour, normal(|e), mûr, bien mûre`,
+      tout, rien, beaucoup, reste, poids, glaçon, sans sel, mdr, salut, bonjour, normal(|e), mûr, bien mûre, rouge, pur (porc|beurre|jus), fermier`,
     each: 'chacun(|e), chaque, l unité, la pièce',
     inch: 'pouce',
     kcal: 'kcal, cal, calorie, kilocalorie',
