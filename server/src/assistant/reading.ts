@@ -27,7 +27,8 @@ export type Question =
   | { about: 'meals'; day: string }
   | { about: 'average'; days: number }
   | { about: 'fit' | 'numbers'; foods: FoodMention[]; usualIds: string[] }
-  | { about: 'suggestion' | 'logged' | 'memory' | 'help' };
+  | { about: 'suggestion'; slot?: When['slot'] }
+  | { about: 'logged' | 'memory' | 'help' };
 
 /** A saved usual, perhaps scaled or with the user's own figures for this once. */
 export interface UsualPart extends Pick<FoodMention, 'amount' | 'stated'> {
@@ -88,8 +89,9 @@ export type Remark = 'greeting' | 'thanks' | 'farewell' | 'okay' | 'noMeal' | 'n
 export interface MenuDish {
   /** As printed. */
   name: string;
+  description: string;
   foods: FoodMention[];
-  /** What the menu says it contains, beyond those foods. */
+  /** What a model says it contains, beyond those foods. */
   dietTags: DietTag[];
 }
 

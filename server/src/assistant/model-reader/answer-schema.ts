@@ -81,6 +81,7 @@ const questionSchema = z.strictObject({
   ]),
   nutrient: z.enum(NUTRIENTS).nullable(),
   day: day.nullable(),
+  slot: whenSchema.shape.slot,
   days: z.int().min(1).max(30).nullable(),
   parts: z.array(partSchema),
 });
@@ -108,6 +109,7 @@ export const photoAnswerSchema = z.strictObject({
   foods: z.array(
     z.strictObject({
       said: name,
+      description: z.string().nullable(),
       id: z.string().nullable(),
       newFood: newFoodSchema.nullable(),
       grams: z.number().min(1).max(HEAVIEST_PORTION_G).nullable(),

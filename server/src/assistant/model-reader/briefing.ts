@@ -1,5 +1,6 @@
 import { budgetFor, targetsOn } from '@tracker/core/diary/budget';
 import { dayToDate, localClock, shiftDay } from '@tracker/core/diary/days';
+import { isHeavyDay } from '@tracker/core/health/heavy-day';
 import type { MemoryItem, UsualMeal } from '@tracker/core/records/rows';
 
 import type { Turn } from '../account-view';
@@ -60,6 +61,7 @@ function describeDay({ request, account, today }: Turn): object {
     day: today,
     weekday: dayToDate(today).toLocaleDateString('en', { weekday: 'long' }),
     clock: localClock(request.sentAt, request.timeZone),
+    wasHeavyTraining: isHeavyDay(today, account.health),
     remaining: budgetFor(entries, targetsOn(today, account.targets)).remaining,
   };
 }

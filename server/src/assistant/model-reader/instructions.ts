@@ -31,7 +31,7 @@ learn: lasting restrictions, preferences, goals and facts of the user's own, eac
 language. dietTags are what it rules out; replaces are the memory ids that it contradicts. Nothing about \
 today only, other people, pain or injury. forget: the memory ids that they take back.
 question: remaining or eaten (nutrient, day), meals (day), average (days), fit or numbers (parts), suggestion \
-(what to eat), logged (whether something was saved), memory, help.
+(what to eat, for a slot), logged (whether something was saved), memory, help.
 concern: pain for any pain or injury, emergency for such as chest pain or a swelling throat, medical for a \
 medical question.
 remark: a message that asks for nothing. noMeal speaks of food that was not eaten.
@@ -41,10 +41,10 @@ is gentle; sharp is blunt. Never say that anything was logged, saved or changed.
 advice, call nothing safe, respect memory, never shame, and never suggest skipping a meal or burning food off.`;
 
 export const PLATE_INSTRUCTIONS = `List the foods and drinks in this photo of one person's meal, for a food \
-diary. ${DATA_RULE} \`message\` is their caption. said is the food's name in the language of locale, and \
-grams your estimate of how much is there. ${FOOD_RULES} If the photo shows no food or is too unclear, list none.`;
+diary. ${DATA_RULE} \`message\` is their caption. said is the food's name in the language of locale, description \
+is null, and grams is your estimate of how much is there. ${FOOD_RULES} If the photo shows no food or is too unclear, list none.`;
 
 export const MENU_INSTRUCTIONS = `List the dishes on this restaurant menu, at most 40, main dishes first. It \
-is a photo, or its lines are in \`message\`. ${DATA_RULE} said is the dish's name as printed, with no price or \
-description, and grams the weight of one restaurant serving. A dish's dietTags cover its description too. \
+is a photo, or its lines are in \`message\`. ${DATA_RULE} said is the dish's name as printed, with no price; \
+description is what the menu says of it; grams is the weight of one restaurant serving. \
 ${FOOD_RULES} If it is no menu or is too unclear, list none.`;

@@ -45,10 +45,11 @@ function revisionFrom({ revision }: ChatAnswer, reader: PartReader, briefing: Br
 }
 
 function questionFrom(answer: QuestionAnswer, reader: PartReader, today: string): Question {
-  const { about, nutrient, day, days } = answer;
+  const { about, nutrient, day, slot, days } = answer;
   if (about === 'remaining' || about === 'eaten') return { about, nutrient, day: day ?? today };
   if (about === 'meals') return { about, day: day ?? today };
   if (about === 'average') return { about, days: days ?? DEFAULT_AVERAGE_DAYS };
+  if (about === 'suggestion') return { about, slot };
   if (about !== 'fit' && about !== 'numbers') return { about };
   const parts = reader.parts(answer.parts);
   return {

@@ -1,7 +1,7 @@
 import type { Turn } from '../account-view';
 import { say, voiceOf, type Phrasebook, type Values } from '../wording/phrasebook';
 
-type Key = 'needsModel' | 'fits' | 'over' | 'noneSuit' | 'leftOut' | 'unestimated';
+type Key = 'needsModel' | 'fits' | 'over' | 'noneSuit' | 'leftOut' | 'askStaff' | 'unestimated';
 
 const PHOTO_SENTENCES: Phrasebook<Key> = {
   en: {
@@ -13,7 +13,8 @@ const PHOTO_SENTENCES: Phrasebook<Key> = {
     },
     over: 'Nothing here fits what is left today. These come nearest.',
     noneSuit: 'I found nothing here that suits what you have told me.',
-    leftOut: 'I left out dishes that may not suit you. A menu does not list everything, so ask the staff.',
+    leftOut: 'I left out dishes that may not suit you.',
+    askStaff: 'A menu does not list everything, so ask the staff.',
     unestimated: 'I could not estimate {names}.',
   },
   es: {
@@ -26,7 +27,8 @@ const PHOTO_SENTENCES: Phrasebook<Key> = {
     },
     over: 'Nada de esto cabe en lo que queda hoy. Esto es lo que más se acerca.',
     noneSuit: 'No he encontrado nada que encaje con lo que me has contado.',
-    leftOut: 'He omitido platos que quizá no te convengan. La carta no lo dice todo: pregunta al personal.',
+    leftOut: 'He omitido platos que quizá no te convengan.',
+    askStaff: 'La carta no lo dice todo: pregunta al personal.',
     unestimated: 'No he podido estimar {names}.',
   },
   fr: {
@@ -38,8 +40,8 @@ const PHOTO_SENTENCES: Phrasebook<Key> = {
     },
     over: 'Rien ici ne tient dans ce qui reste aujourd’hui. Voici le plus proche.',
     noneSuit: 'Je n’ai rien trouvé ici qui corresponde à ce que j’ai retenu.',
-    leftOut:
-      'J’ai écarté des plats qui pourraient ne pas convenir. Une carte ne dit pas tout : mieux vaut demander.',
+    leftOut: 'J’ai écarté des plats qui pourraient ne pas convenir.',
+    askStaff: 'Une carte ne dit pas tout : mieux vaut demander.',
     unestimated: 'Je n’ai pas pu estimer {names}.',
   },
   ja: {
@@ -51,7 +53,8 @@ const PHOTO_SENTENCES: Phrasebook<Key> = {
     },
     over: '今日の残りに収まるものはありません。近いものはこちらです。',
     noneSuit: '伺っている条件に合うものは見つかりませんでした。',
-    leftOut: '合わない可能性のある料理は除きました。メニューにない材料もあるので、お店に確認してください。',
+    leftOut: '合わない可能性のある料理は除きました。',
+    askStaff: 'メニューにない材料もあるので、お店に確認してください。',
     unestimated: '{names}は推定できませんでした。',
   },
   ko: {
@@ -63,7 +66,8 @@ const PHOTO_SENTENCES: Phrasebook<Key> = {
     },
     over: '오늘 남은 양에 맞는 메뉴는 없어요. 가장 가까운 메뉴예요.',
     noneSuit: '말씀하신 조건에 맞는 메뉴를 찾지 못했어요.',
-    leftOut: '맞지 않을 수 있는 메뉴는 뺐어요. 메뉴판에 없는 재료도 있으니 직원에게 확인해 주세요.',
+    leftOut: '맞지 않을 수 있는 메뉴는 뺐어요.',
+    askStaff: '메뉴판에 없는 재료도 있으니 직원에게 확인해 주세요.',
     unestimated: '추정하지 못한 메뉴: {names}.',
   },
   'zh-Hans': {
@@ -75,7 +79,8 @@ const PHOTO_SENTENCES: Phrasebook<Key> = {
     },
     over: '这里没有在今天剩余额度之内的菜。这些最接近。',
     noneSuit: '没有找到符合你要求的菜。',
-    leftOut: '可能不适合你的菜已略去。菜单不会列出所有配料，请向店员确认。',
+    leftOut: '可能不适合你的菜已略去。',
+    askStaff: '菜单不会列出所有配料，请向店员确认。',
     unestimated: '无法估算{names}。',
   },
   'zh-Hant': {
@@ -87,7 +92,8 @@ const PHOTO_SENTENCES: Phrasebook<Key> = {
     },
     over: '這裡沒有在今天剩餘額度之內的餐點。這些最接近。',
     noneSuit: '沒有找到符合你要求的餐點。',
-    leftOut: '可能不適合你的餐點已略去。菜單不會列出所有食材，請向店員確認。',
+    leftOut: '可能不適合你的餐點已略去。',
+    askStaff: '菜單不會列出所有食材，請向店員確認。',
     unestimated: '無法估算{names}。',
   },
 };

@@ -13,6 +13,7 @@ import { isJpeg } from './photo-checks';
 
 interface Seen {
   mention: FoodMention;
+  description: string;
   dietTags: DietTag[];
 }
 
@@ -26,6 +27,7 @@ function foodsSeen({ foods }: PhotoAnswer, choices: FoodChoices): Seen[] {
       stated: null,
       role: 'main',
     },
+    description: food.description ?? '',
     dietTags: food.newFood?.dietTags ?? [],
   }));
 }
@@ -37,7 +39,11 @@ function plateReading(seen: Seen[], { request }: Turn): Reading {
 }
 
 function menuReading(seen: Seen[]): Reading {
-  const menu = seen.map(({ mention, dietTags }) => ({ name: mention.said, foods: [mention], dietTags }));
+  const menu = seen.map(({ mention, ...contents }) => ({
+    name: mention.said,
+    foods: [mention],
+    ...contents,
+  }));
   return { ...EMPTY_READING, menu };
 }
 

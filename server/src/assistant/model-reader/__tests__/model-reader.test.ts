@@ -139,6 +139,15 @@ describe('what the model reads', () => {
     );
   });
 
+  test('a question is answered from the diary by code', async () => {
+    const question = { about: 'remaining', nutrient: null, day: null, slot: null, days: null, parts: [] };
+    const reply = await (
+      await device()
+    ).say('room in the tank', chatAnswer({ question, reply: 'About 5 kcal.' }));
+    expect(reply.text).toContain('**2000 kcal**');
+    expect(reply.text).not.toContain('About 5');
+  });
+
   test("small talk gets the model's words, as plain text", async () => {
     const reply = await (
       await device()
@@ -174,6 +183,23 @@ describe('what is sent', () => {
     expect(data.message).toBe(text);
     expect(JSON.stringify(data.catalogue)).toContain('oat milk');
     expect(raw).not.toMatch(new RegExp(`private-id|${user.client.userId}`));
+  });
+
+  test('of health data, only that the day was heavy', async () => {
+    const user = await device();
+    const days = Array.from({ length: 20 }, (_, back) => shiftDay(localDay(new Date(), 'UTC'), -back));
+    await user.client.push(
+      days.map((date, back) => ({
+        table: 'healthDaily',
+        id: date,
+        date,
+        steps: 23456,
+        activeKcal: back ? 321 : 1789,
+      })),
+    );
+    await user.say('hello', HELLO);
+    expect(model.requests[0].data.today).toMatchObject({ wasHeavyTraining: true });
+    expect(model.requests[0].raw).not.toMatch(/23456|321|1789/);
   });
 
   test('a deleted memory item is gone from the whole request, history included', async () => {

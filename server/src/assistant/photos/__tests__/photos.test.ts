@@ -14,6 +14,7 @@ const seen = (...foods) => ({ answer: { foods } });
 const dish = (said, kcal, dietTags = []) => ({
   said,
   id: null,
+  description: null,
   grams: 200,
   newFood: newFood(said, kcal / 2, { dietTags }),
 });
@@ -69,6 +70,7 @@ test('a menu offers what fits and suits, or else the nearest, marked as over', a
     dish('Quux', 400),
     dish('Blap', 300, ['dairy']),
     dish('Snid', 300, null),
+    { ...dish('Frob', 300), description: 'topped with parmesan' },
   );
   await user.client.push([eaten(1500), restriction('Avoids dairy', ['dairy'])]);
   const reply = await user.send(photoOf('menu'), menu);
