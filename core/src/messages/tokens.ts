@@ -37,6 +37,6 @@ export function timeHints(tokens: readonly Token[]): TimeHint[] {
 /** Several numbers as one count: "one and a half" adds up, and "half of two" multiplies. */
 export function countOf(values: readonly number[]): number {
   const [whole = 1, part] = values;
-  if (values.length === 2 && whole >= 1 && part === 0.5) return whole + part;
+  if (values.length === 2 && whole >= 1 && (part === 0.5 || part === 1.5)) return whole + 0.5;
   return values.reduce((product, value) => product * value, 1);
 }

@@ -22,9 +22,10 @@ export const FR: MessageWords = {
   numbers: {
     0.25: '(un|le) quart',
     [1 / 3]: '(un|le) tiers',
-    0.5: '(et |une? )?demie?, (la |une )?moitié',
+    0.5: '(une? )?demie?, (la |une )?moitié',
     0.75: 'trois quarts',
     1: 'une?',
+    1.5: 'et demie?',
     2: 'deux, double',
     3: 'trois, triple',
     4: 'quatre',

@@ -22,6 +22,7 @@ export interface MessageWords {
   /** "same as", which points into the diary. */
   same: Phrases;
   again: Phrases;
+  /** "And a half" is listed under 1.5, which is what it means with no number before it. */
   numbers: Record<number, Phrases>;
   /** Units that count whole servings. */
   counter: Phrases;

@@ -107,6 +107,12 @@ function figureForCard(figure: Figure, turn: Turn): Reading | null {
   };
 }
 
+/** The new figure takes the place of whichever number was too large: the stated energy, or the amount. */
+function refigure(mention: FoodMention, figure: Figure): void {
+  if (!figure.amount || mention.stated?.per === 'all') mention.stated = asEnergy(figure);
+  else mention.amount = { ...figure.amount, unit: figure.amount.unit ?? mention.amount?.unit ?? null };
+}
+
 /** A figure for a meal that got no card, because its food was unknown or its numbers were over the limit. */
 function figureForRefused(figure: Figure, earlier: Reading): Reading | null {
   const parts = partsOf(earlier);
@@ -115,18 +121,7 @@ function figureForRefused(figure: Figure, earlier: Reading): Reading | null {
   const [largest] = mentionsOf(parts).sort((a, b) => size(b) - size(a));
   const usual = parts.find((part) => part.kind === 'usual');
   if (unknown) unknown.stated = asEnergy(figure);
-  else if (largest?.stated)
-    Object.assign(
-      largest,
-      figure.amount && largest.stated.per !== 'all'
-        ? { amount: figure.amount }
-        : { stated: asEnergy(figure) },
-    );
-  else if (largest)
-    Object.assign(largest, {
-      stated: figure.stated,
-      amount: figure.amount && { ...figure.amount, unit: figure.amount.unit ?? largest.amount?.unit ?? null },
-    });
+  else if (largest) refigure(largest, figure);
   else if (usual?.usualIds.length === 1 && figure.amount) usual.times = figure.amount.quantity;
   else return null;
   return mealOf(earlier);

@@ -44,6 +44,7 @@ export const es: TalkWords = {
       'me dejé ~ en casa|no (queda*|había|hay)|^[hoy] nada de|no (apuntes|anotes|registres|cuentes)',
       'no (hubo|tocó|me dio tiempo a|me entró)|hart(o|a) de|me quedé sin',
       'dejé ~ en (la nevera|el refri*|el plato|casa)',
+      'pasé de largo|sigue en (la nevera|el refri*)|ni (lo|la) (toqué|probé)',
     ),
     planned: cues(
       `(voy|vamos|iba|iré) a [ir a] ${EAT}`,
@@ -77,7 +78,7 @@ export const es: TalkWords = {
       'quem(é|ado) [unas] #|(objetivo|meta|límite) (es|de|a)',
     ),
     contrast: cues('^(pero|así que|solo|yo|y yo|sino|salvo|excepto|mientras|al final)|en su lugar|en cambio'),
-    insteadOf: cues('(en (vez|lugar) (de|del) [la|el])$'),
+    insteadOf: cues('(en (vez|lugar) (de|del)|sin) [la|el]$'),
     retracted: cues(
       '(pero|al final) [al final] no [lo hice|caí|pude]$|me (resistí|aguanté|contuve)$',
       `no [me] (lo|la|los|las) [he] ${EATEN}$|es broma|^[es] para (mañana|luego)$`,

@@ -42,6 +42,7 @@ export const fr: TalkWords = {
       'laissé ~ (à la maison|au frigo)|(a|avait) plus de',
       "^pas (de|d') ~ (aujourd'hui|ce (matin|midi|soir)|pour moi)$|note pas",
       'marre (de|du|des)',
+      '(est|sont) (encore|toujours|resté*) (au|dans le) frigo|fait sans',
     ),
     planned: cues(
       `(vais|va|ira|irai|irons|allons|allais|veux|voudrais|voulais|aimerais|compte|pense|prévois de|prévu de|devrais|pourrais|dois|hésite à|envisage de) [aller|peut être|sûrement|bien] [me|se] ${EAT}`,
@@ -69,7 +70,7 @@ export const fr: TalkWords = {
       '(brûlé|dépensé) [environ] #|(objectif|limite) (est|de|à)',
     ),
     contrast: cues('^(mais|donc|du coup|juste|seulement|moi|et moi|sauf|à part|alors|finalement)|à la place'),
-    insteadOf: cues("((au lieu|à la place) (de|du|des|d') [la|le|l'])$"),
+    insteadOf: cues("((au lieu|à la place|pas) (de|du|des|d')|sans) [la|le|l']$"),
     retracted: cues(
       "(mais|finalement) (non|j'ai (résisté|tenu [bon]))$|j'ai résisté$",
       `(l'ai|les ai|en ai|y ai) pas ${EATEN}$|je (rigole|plaisante)|^[c'est] pour (demain|plus tard)$`,
