@@ -13,6 +13,8 @@ import { ChatPane, SideBySide, Strip, TodayPane } from './tabs.styles';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const ChatScreen = later('ChatScreen');
+const PlanScreen = later('PlanScreen');
+const TrendsScreen = later('TrendsScreen');
 
 function TodayBesideChat(): ReactNode {
   return (
@@ -37,6 +39,8 @@ export function Tabs(): ReactNode {
     <Tab.Navigator tabBar={(bar) => <TabDock {...bar} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Today" component={isWide ? TodayBesideChat : TodayScreen} />
       <Tab.Screen name="Chat" component={isWide ? TodayBesideChat : ChatScreen} />
+      <Tab.Screen name="Plan" component={PlanScreen} />
+      <Tab.Screen name="Trends" component={TrendsScreen} />
     </Tab.Navigator>
   );
 }

@@ -23,6 +23,7 @@ export interface CalendarEvent extends Interval {
 export interface Candidate {
   /** For this device's screen only. */
   title: string;
+  day: string;
   commitment: Omit<Draft<'commitment'>, 'name'>;
 }
 
@@ -81,6 +82,7 @@ function candidateFor(event: CalendarEvent, timeZone: string): Candidate {
   const effort = sportIn(event.title) === 'gentle' ? 'easy' : 'moderate';
   return {
     title: event.title,
+    day,
     commitment: {
       table: 'commitment',
       // From the time alone: an id made from the title could be matched against guesses.

@@ -7,6 +7,7 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { SwitchRow } from '@/components/switch-row';
+import { CalendarSettingsRow } from '@/features/calendar/calendar-settings-row';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/stores/clock';
 import { useDevice } from '@/stores/device';
@@ -14,6 +15,7 @@ import { savePreferences, usePreferences, useRows } from '@/stores/records';
 
 import { SettingsAppearance } from './settings-appearance';
 import { SettingsLanguage } from './settings-language';
+import { SettingsPhone } from './settings-phone';
 import { SettingsTargetsSheet } from './settings-targets-sheet';
 import { SettingsTone } from './settings-tone';
 
@@ -34,6 +36,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => setEditingTargets(true)}
         />
         <SettingsLanguage />
+        <CalendarSettingsRow />
         {hasModel && (
           <SwitchRow
             icon="sparkles-outline"
@@ -46,6 +49,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <SettingsAppearance choice={preferences.theme} onChange={(theme) => savePreferences({ theme })} />
       <SettingsTone tone={preferences.tone} onChange={(tone) => savePreferences({ tone })} />
+      <SettingsPhone />
       <Notice text={t('settings.notMedical')} />
       {isEditingTargets && (
         <SettingsTargetsSheet targets={targets} onClose={() => setEditingTargets(false)} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ScrollPage } from '@/components/screen';
+import { PlanTodayCard } from '@/features/plan/plan-today-card';
 
 import { TodayHeader } from './today-header';
 import { TodayMeals } from './today-meals';
@@ -15,6 +16,7 @@ export function TodayScreen(): ReactNode {
       <TodayHeader day={day} isToday={isToday} />
       <TodaySummary budget={budget} />
       <TodayNotices />
+      <PlanTodayCard day={day} />
       <TodayMeals day={day} isToday={isToday} entries={entries} />
     </ScrollPage>
   );

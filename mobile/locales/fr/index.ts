@@ -1,31 +1,41 @@
+import about from './about.json';
+import calendar from './calendar.json';
 import camera from './camera.json';
 import chat from './chat.json';
 import common from './common.json';
 import entry from './entry.json';
+import foods from './foods.json';
+import lists from './lists.json';
+import memory from './memory.json';
 import paywall from './paywall.json';
 import phone from './phone.json';
-import settings from './settings.json';
 import plan from './plan.json';
 import session from './session.json';
-import calendar from './calendar.json';
-import trends from './trends.json';
+import settings from './settings.json';
 import today from './today.json';
+import trends from './trends.json';
 import units from './units.json';
+import usuals from './usuals.json';
 import welcome from './welcome.json';
 
 export const translation = {
+  about,
+  calendar,
   camera,
   chat,
   common,
   entry,
+  foods,
+  lists,
+  memory,
   paywall,
   phone,
-  settings,
   plan,
   session,
-  calendar,
-  trends,
+  settings,
   today,
+  trends,
   units,
+  usuals,
   welcome,
 };
