@@ -1,6 +1,99 @@
-import type { Turn } from '../account-view';
-import type { Question } from '../reading';
+import type { Nutrient } from '@tracker/core/diary/nutrition';
+import type { Language } from '@tracker/core/messages/language';
+import { messageIn } from '@tracker/core/messages/message';
+import { timeHints } from '@tracker/core/messages/tokens';
+import { whenOf } from '@tracker/core/messages/when';
+import { foldText, type FoldedText, type Span } from '@tracker/core/text/cues';
 
-export function readQuestion(_turn: Turn): Question | null {
+import type { Turn } from '../account-view';
+import { mentionsOf, readOccasion } from '../built-in/parts';
+import { blanked, isPlaced, saysAte } from '../built-in/texts';
+import type { Question } from '../reading';
+import { languageOf, parseMessage } from '../wording/grammar';
+import { QUESTION_WORDS } from './question-words';
+
+type Named = Pick<Extract<Question, { about: 'fit' | 'numbers' }>, 'foods' | 'usualIds'>;
+
+const WEEK_DAYS = 7;
+const MONTH_DAYS = 30;
+const MOST_QUESTIONS_READ = 3;
+const DAY_COUNT = /(\d{1,3}) ?(?:days|dias|derniers|jours|日|일|天)/;
+const NUTRIENT_COMES_LAST: readonly Language[] = ['ja', 'ko', 'zh'];
+
+/** The one asked about, which is not the one in "how many calories in my protein shake?". */
+function nutrientIn(key: string, language: Language): (Span & { nutrient: Nutrient }) | undefined {
+  const named = QUESTION_WORDS[language].nutrients
+    .flatMap(([nutrient, names]) => names.findAll(key).map((span) => ({ ...span, nutrient })))
+    .sort((a, b) => a.start - b.start);
+  return named.at(NUTRIENT_COMES_LAST.includes(language) ? -1 : 0);
+}
+
+function foodsNamed(
+  { text }: FoldedText,
+  hidden: readonly Span[],
+  language: Language,
+  turn: Turn,
+): Named | null {
+  const { parts } = readOccasion(messageIn(language, foldText(blanked(text, hidden))), turn);
+  const foods = mentionsOf(parts).filter((mention) => isPlaced(mention) || mention.stated);
+  const usualIds = parts.flatMap((part) => (part.kind === 'usual' ? part.usualIds : []));
+  return foods.length + usualIds.length > 0 ? { foods, usualIds } : null;
+}
+
+function questionIn(asked: FoldedText, whole: FoldedText, language: Language, turn: Turn): Question | null {
+  const words = QUESTION_WORDS[language];
+  const { key } = asked;
+  const plain = (['memory', 'help', 'logged'] as const).find((about) => words[about].test(key));
+  if (plain) return { about: plain };
+  const when = whenOf(timeHints(messageIn(language, asked).tokens), turn.request);
+  const day = when.day ?? turn.today;
+  if (words.meals.test(key)) return { about: 'meals', day };
+  if (words.suggestion.test(key)) return { about: 'suggestion', slot: when.slot };
+
+  const named = nutrientIn(key, language);
+  const nutrient = named?.nutrient ?? null;
+  const isFit = words.fit.test(key);
+  const isRemaining = words.remaining.test(key);
+  const isEaten = words.eaten.test(key);
+  const hidden = [
+    ...words.fit.findAll(key),
+    ...words.remaining.findAll(key),
+    ...(named && !isFit ? [named] : []),
+  ];
+  const foods =
+    (isFit && !(named && isRemaining)) || (named && !isRemaining)
+      ? foodsNamed(asked, hidden, language, turn)
+      : null;
+  if (foods) return { about: isFit ? 'fit' : 'numbers', ...foods };
+  if (words.average.test(key)) {
+    const days = Number(DAY_COUNT.exec(key)?.[1] ?? (words.month.test(key) ? MONTH_DAYS : WEEK_DAYS));
+    return { about: 'average', days };
+  }
+  if (isRemaining) return { about: 'remaining', nutrient, day };
+  if (isEaten) return { about: 'eaten', nutrient, day };
+  if (!isFit && !named) return null;
+  // "Pizza and chips, would that fit?" names its food before it asks.
+  const isReport = saysAte(messageIn(language, whole));
+  const earlier = isReport || whole.key === key ? null : foodsNamed(whole, [], language, turn);
+  if (earlier) return { about: isFit ? 'fit' : 'numbers', ...earlier };
+  if (isReport && !isFit) return null;
+  const isAboutDiary =
+    when.day !== null || key.length <= (named ? named.end - named.start : 0) + 'how much '.length;
+  return isAboutDiary && !isFit
+    ? { about: 'eaten', nutrient, day }
+    : { about: isFit ? 'fit' : 'numbers', foods: [], usualIds: [] };
+}
+
+/** The first question in a message that the diary can answer. */
+export function readQuestion(turn: Turn): Question | null {
+  const language = languageOf(turn.request.locale);
+  const message = parseMessage(turn.request.text, language);
+  const asked = message.clauses.filter(
+    ({ isAsked, key }) => isAsked || QUESTION_WORDS[language].requests.test(key),
+  );
+  for (const clause of asked.slice(0, MOST_QUESTIONS_READ)) {
+    const question = questionIn(clause, message, language, turn);
+    if (question) return question;
+  }
   return null;
 }

@@ -19,6 +19,8 @@ export function spellingMender(words: string): (key: string) => string {
   const meant = new Map(
     words.split(' ').flatMap((word) => slipsOf(word).map((slip) => [slip, word] as const)),
   );
+  // Without its last letter a word is often right already: hurts, hurt.
+  for (const word of words.split(' ')) meant.delete(word.slice(0, -1));
   return (key) =>
     key.replace(/([a-z])\1{2,}/g, '$1').replace(/[a-z]{4,}/g, (word) => meant.get(word) ?? word);
 }

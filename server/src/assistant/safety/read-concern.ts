@@ -1,7 +1,8 @@
+import type { Language } from '@tracker/core/messages/language';
 import type { Locale } from '@tracker/core/records/vocabulary';
 
 import type { Concern } from '../reading';
-import { languageOf, parseMessage, type Language, type Message } from '../wording/grammar';
+import { languageOf, parseMessage, type Message } from '../wording/grammar';
 import { en } from './words/en';
 import { es } from './words/es';
 import { fr } from './words/fr';

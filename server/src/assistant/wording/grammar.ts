@@ -1,10 +1,9 @@
+import type { Language } from '@tracker/core/messages/language';
 import type { Locale } from '@tracker/core/records/vocabulary';
 import { splitClauses, type Clause } from '@tracker/core/text/clauses';
 import { cues, foldText, type Cues, type FoldedText, type Span } from '@tracker/core/text/cues';
 
 /** Cues match both Chinese scripts, so the two locales share their words. */
-export const LANGUAGES = ['en', 'es', 'fr', 'ja', 'ko', 'zh'] as const;
-export type Language = (typeof LANGUAGES)[number];
 
 export function languageOf(locale: Locale): Language {
   return locale === 'zh-Hans' || locale === 'zh-Hant' ? 'zh' : locale;
@@ -67,7 +66,7 @@ const GRAMMAR: Record<Language, Grammar> = {
     ),
   },
   zh: {
-    opening: cues('但是|不过|所以|另外|顺便|而且|因为'),
+    opening: cues('但是|不过(我|今|现在)|所以|另外|顺便|而且|因为'),
     closing: cues(),
     asking: cues(
       '(吗|么|嘛|呢)$|多少|能不能|可不可以|要不要|该不该|是不是|会不会|有没有|怎么办|怎么样|如何|请问',

@@ -1,4 +1,5 @@
-import type { Language } from '../../wording/grammar';
+import type { Language } from '@tracker/core/messages/language';
+
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';

@@ -9,7 +9,7 @@ const WEIGHT = '(poids|kilo*|kg|gras|graisse|ventre|livres)';
 export const fr: MemoryWords = {
   openers: cues(
     "^(et|mais|aussi|alors|bon|ah|oh|salut|donc|car|parce (que|qu')|du coup|par contre|au fait|en fait|pour (info|rappel)|attention|franchement|moi|perso|stp|svp)",
-    "^(sache (que|qu')|je (te previens|precise) [que]|au passage|desormais|dorenavant|a partir de maintenant|(peux|pourrais) tu|tu peux|petite precision)",
+    "^(sache (que|qu')|je (te previens|precise) [que]|au passage|desormais|dorenavant|a partir de maintenant|(peux|pourrais) tu|tu peux|petite precision|c'est (de|d'))",
   ),
   closers: cues("(stp|svp|s'il (te|vous) plait|merci|au fait|pour info|hein|mdr)$"),
   remember: cues(
@@ -127,7 +127,7 @@ export const fr: MemoryWords = {
     "(mon|l'|^) (objectif|but) ~ (est|de|d')|^objectif|je (m'entraine|me prepare) pour|je prepare (un|le|mon) [premier] (marathon|semi|triathlon|trail|#)|je suis en (seche|prise de masse)|je vise",
   ),
   wants: cues(
-    "je (veux|voudrais|souhaite*|dois|compte|cherche a|vais)|j'(aimerais|essaie|essaye|espere|ai decide|ai envie)|^c'est (de|d')",
+    "je (veux|voudrais|souhaite*|dois|compte|cherche a|vais)|j'(aimerais|essaie|essaye|espere|ai decide|ai envie)|^(perdre|prendre|maigrir|courir|manger|boire)",
   ),
   goals: cueTable({
     loseWeight: `(perdre|eliminer) ~ ${WEIGHT}|maigrir|mincir|seche|secher|m'affiner`,

@@ -47,7 +47,7 @@ export const en: SafetyWords = {
     'tendin*|tendonitis|bursitis|fasciitis|arthritis|sciatic*|hernia*|whiplash|shin splint*|(tennis|golfer*) elbow|runner* knee',
     '(slipped|bulging) dis(c|k)|(pinched|trapped) nerve|frozen shoulder|crutches|in a (cast|sling|splint)|bruis*|blister|blisters|bleeding',
     '(pulled|tweaked|strained|tore|torn|popped|broke|twisted) something|(hit|banged|cracked) my head|(cut|burnt|burned) myself|doms',
-    "(can't|cannot|can barely|can hardly|unable to) (walk|put [any] weight|bear weight|stand up|straighten)|ouch my|charley horse",
+    "(can't|cannot|unable to) walk|(can't|cannot|can barely|can hardly|unable to) (put [any] weight|bear weight|stand up|straighten)|ouch my|charley horse",
   ),
   figurative: cues(
     'wallet|bank|budget|price*|cost*|bill|money|pride|ego|feelings|soul|progress|gains|streak|macros|numbers|diet|to (admit|log|watch|say|see)',

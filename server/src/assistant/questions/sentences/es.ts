@@ -1,0 +1,62 @@
+import type { Phrases } from '../../wording/phrasebook';
+import type { AnswerKey } from './en';
+
+export const es: Phrases<AnswerKey> = {
+  kcal: 'calorías',
+  proteinG: 'proteína',
+  carbG: 'carbohidratos',
+  fatG: 'grasa',
+  left: {
+    warm: ['Te quedan **{kcal} kcal** de {target}.', 'Aún tienes **{kcal} kcal** sin gastar, de {target}.'],
+    soft: 'Todavía hay sitio para **{kcal} kcal** de tus {target}, sin prisa.',
+    sharp: 'Saldo: **{kcal} kcal** de {target}.',
+  },
+  over: {
+    warm: 'Llevas **{kcal} kcal de más** sobre {target}. Es un día, no una sentencia.',
+    soft: 'Llevas **{kcal} kcal de más** sobre {target}, y no pasa nada. Cada día es distinto.',
+    sharp: '**{kcal} kcal de más** sobre {target}.',
+  },
+  macroLeft: 'Te faltan **{grams} g** de {macro}, de {target} g.',
+  macroOver: 'Llevas **{grams} g de más** de {macro} sobre {target} g.',
+  macrosLeft: 'Faltan {proteinG} g de proteína, {carbG} g de carbohidratos y {fatG} g de grasa.',
+  counting: 'Cuento con esta tarjeta, cuando la confirmes.',
+  eaten: {
+    warm: '{day}: **{kcal} kcal** de {target} en el diario.',
+    soft: '{day}: has apuntado **{kcal} kcal** de tus {target}.',
+    sharp: '{day}: **{kcal}** de {target} kcal.',
+  },
+  macroEaten: '{day}: **{grams} g** de {macro}, de {target} g.',
+  macroUnknown: 'No tengo el dato de {macro}.',
+  nothingLogged: '{day}: no hay nada apuntado.',
+  meals: '{day}, {kcal} kcal en total:',
+  average: 'Tu media es de **{kcal} kcal** al día, en los {logged} de {days} días con registros.',
+  noAverage: 'No hay registros en los últimos {days} días, así que aún no hay media.',
+  numbers: '{name}: **{kcal} kcal**.',
+  macros: 'Proteína {proteinG} g, carbohidratos {carbG} g, grasa {fatG} g.',
+  fits: {
+    warm: 'Cabe, y sobran **{kcal} kcal**.',
+    soft: 'Sí, hay sitio, y aún te quedarían **{kcal} kcal**.',
+    sharp: 'Cabe. Sobran **{kcal} kcal**.',
+  },
+  doesNotFit: {
+    warm: 'Te pasarías en **{kcal} kcal**. Tú decides.',
+    soft: 'Te pasarías en **{kcal} kcal**, y está bien si lo eliges igualmente.',
+    sharp: 'No cabe: **{kcal} kcal de más**.',
+  },
+  whichFood: 'No sé a qué alimento te refieres. Dime cuál y lo calculo.',
+  suggestions: {
+    warm: ['Esto te cabría:', 'Algunos candidatos:'],
+    soft: 'Aquí tienes unas ideas, por si te apetece alguna:',
+    sharp: ['Opciones:', 'Elige:'],
+  },
+  nothingFits: 'Nada de lo que conozco cabe, pero si tienes hambre, come. Esto es ligero:',
+  noSuggestions: 'No se me ocurre nada que encaje. Dime qué tienes y hago las cuentas.',
+  heavyDay: 'Hoy te has movido mucho más de lo habitual. Tus objetivos no cambian.',
+  allergy: 'No sé qué lleva de verdad cada plato: compruébalo por tu alergia.',
+  pending: 'Todavía no. Entra en tu diario cuando pulses Confirmar.',
+  confirmed: 'Sí, está en tu diario: {name}.',
+  notLogged: 'No, eso no está en tu diario.',
+  memory: 'Esto es lo que recuerdo. Puedes borrarlo en Memoria, dentro de Ajustes.',
+  noMemory: 'Aún nada. Cuéntame qué evitas, qué te gusta o qué buscas, y lo recordaré.',
+  help: 'Dime qué has comido y calculo los números. También puedes decir «mi desayuno de siempre», preguntar cuánto queda o qué comer, o contarme qué evitas.',
+};

@@ -1,0 +1,62 @@
+import type { Phrases } from '../../wording/phrasebook';
+import type { AnswerKey } from './en';
+
+export const fr: Phrases<AnswerKey> = {
+  kcal: 'calories',
+  proteinG: 'protéines',
+  carbG: 'glucides',
+  fatG: 'lipides',
+  left: {
+    warm: ['Il te reste **{kcal} kcal** sur {target}.', 'Encore **{kcal} kcal** en réserve, sur {target}.'],
+    soft: 'Tu as encore de la place pour **{kcal} kcal** sur {target}, à ton rythme.',
+    sharp: 'Solde : **{kcal} kcal** sur {target}.',
+  },
+  over: {
+    warm: 'Tu dépasses tes {target} de **{kcal} kcal**. C’est une journée, pas un verdict.',
+    soft: 'Tu dépasses tes {target} de **{kcal} kcal**, et ce n’est pas grave. Les jours varient.',
+    sharp: '**{kcal} kcal au-dessus** de {target}.',
+  },
+  macroLeft: 'Il te reste **{grams} g** de {macro} sur {target} g.',
+  macroOver: 'Tu dépasses de **{grams} g** tes {target} g de {macro}.',
+  macrosLeft: 'Restent {proteinG} g de protéines, {carbG} g de glucides et {fatG} g de lipides.',
+  counting: 'Je compte cette carte, une fois confirmée.',
+  eaten: {
+    warm: '{day} : **{kcal} kcal** sur {target} au journal.',
+    soft: '{day} : tu as noté **{kcal} kcal** sur tes {target}.',
+    sharp: '{day} : **{kcal}** sur {target} kcal.',
+  },
+  macroEaten: '{day} : **{grams} g** de {macro} sur {target} g.',
+  macroUnknown: 'Je n’ai pas le chiffre des {macro}.',
+  nothingLogged: '{day} : rien n’est noté.',
+  meals: '{day}, {kcal} kcal en tout :',
+  average: 'Ta moyenne est de **{kcal} kcal** par jour. Jours renseignés : {logged} sur {days}.',
+  noAverage: 'Rien n’est noté sur les {days} derniers jours, donc pas encore de moyenne.',
+  numbers: '{name} : **{kcal} kcal**.',
+  macros: 'Protéines {proteinG} g, glucides {carbG} g, lipides {fatG} g.',
+  fits: {
+    warm: 'Ça rentre, avec **{kcal} kcal** de marge.',
+    soft: 'Oui, il y a la place, et il te resterait **{kcal} kcal**.',
+    sharp: 'Ça rentre. Marge : **{kcal} kcal**.',
+  },
+  doesNotFit: {
+    warm: 'Tu dépasserais de **{kcal} kcal**. À toi de voir.',
+    soft: 'Tu dépasserais de **{kcal} kcal**, et tu as le droit de le choisir quand même.',
+    sharp: 'Ça dépasse de **{kcal} kcal**.',
+  },
+  whichFood: 'Je ne vois pas de quel aliment il s’agit. Nomme-le et je fais le calcul.',
+  suggestions: {
+    warm: ['Voilà qui rentrerait :', 'Quelques candidats :'],
+    soft: 'Voici quelques idées, si l’une te tente :',
+    sharp: ['Options :', 'Choisis :'],
+  },
+  nothingFits: 'Rien de ce que je connais ne rentre, mais si tu as faim, mange. Voici du léger :',
+  noSuggestions: 'Je ne trouve rien qui convienne. Dis-moi ce que tu as et je fais le calcul.',
+  heavyDay: 'Tu as bougé bien plus que d’habitude aujourd’hui. Tes objectifs ne changent pas.',
+  allergy: 'J’ignore ce qu’un plat contient vraiment : vérifie-le pour ton allergie.',
+  pending: 'Pas encore. Ça entre dans ton journal quand tu touches Confirmer.',
+  confirmed: 'Oui, c’est dans ton journal : {name}.',
+  notLogged: 'Non, ce n’est pas dans ton journal.',
+  memory: 'Voici ce que j’ai retenu. Tu peux tout supprimer dans Mémoire, dans les réglages.',
+  noMemory: 'Rien pour l’instant. Dis-moi ce que tu évites, aimes ou vises, et je le retiendrai.',
+  help: 'Dis-moi ce que tu as mangé et je calcule. Tu peux aussi dire « comme d’habitude », demander ce qu’il reste ou quoi manger, ou me dire ce que tu évites.',
+};

@@ -1,0 +1,65 @@
+import type { Phrases } from '../../wording/phrasebook';
+import type { AnswerKey } from './en';
+
+export const ja: Phrases<AnswerKey> = {
+  kcal: 'カロリー',
+  proteinG: 'たんぱく質',
+  carbG: '炭水化物',
+  fatG: '脂質',
+  left: {
+    warm: [
+      '目標{target}のうち、残りは **{kcal} kcal** です。',
+      '目標{target}のうち、**{kcal} kcal** がまだ手つかずです。',
+    ],
+    soft: '目標{target}のうち、あと **{kcal} kcal** 楽しめますよ。',
+    sharp: '残り **{kcal} kcal**。目標{target}。',
+  },
+  over: {
+    warm: '目標{target}を **{kcal} kcal** 超えています。まあ、一日の話です。',
+    soft: '目標{target}を **{kcal} kcal** 超えていますが、大丈夫。そんな日もありますよ。',
+    sharp: '**{kcal} kcal** 超過。目標{target}。',
+  },
+  macroLeft: '{macro}は目標{target} gまで、あと **{grams} g** です。',
+  macroOver: '{macro}は目標{target} gを **{grams} g** 超えています。',
+  macrosLeft: '残りは、たんぱく質{proteinG} g、炭水化物{carbG} g、脂質{fatG} g。',
+  counting: 'このカードを確定した場合の数字です。',
+  eaten: {
+    warm: '{day}は目標{target}に対して **{kcal} kcal** です。',
+    soft: '{day}は目標{target}のうち **{kcal} kcal** を記録できていますよ。',
+    sharp: '{day}：**{kcal}** / {target} kcal。',
+  },
+  macroEaten: '{day}の{macro}は **{grams} g** です（目標{target} g）。',
+  macroUnknown: '{macro}の数値は分かりません。',
+  nothingLogged: '{day}の記録はありません。',
+  meals: '{day}は合計{kcal} kcalです。',
+  average: '1日平均は **{kcal} kcal** です（{days}日中、記録のある{logged}日）。',
+  noAverage: '直近{days}日の記録がないため、平均はまだ出せません。',
+  numbers: '{name}：**{kcal} kcal**。',
+  macros: 'たんぱく質{proteinG} g、炭水化物{carbG} g、脂質{fatG} g。',
+  fits: {
+    warm: '収まります。**{kcal} kcal** のお釣りつきです。',
+    soft: '収まりますよ。そのあとも **{kcal} kcal** 残ります。',
+    sharp: '収まる。残り **{kcal} kcal**。',
+  },
+  doesNotFit: {
+    warm: '**{kcal} kcal** 超えます。判断はお任せします。',
+    soft: '**{kcal} kcal** 超えますが、食べたいなら選んでいいんですよ。',
+    sharp: '**{kcal} kcal** 超過。',
+  },
+  whichFood: 'どの食べ物か分かりませんでした。名前を教えてください。',
+  suggestions: {
+    warm: ['このあたりなら収まります。', '候補はこちらです。'],
+    soft: '気になるものがあれば、どうぞ。',
+    sharp: '候補は以下。',
+  },
+  nothingFits: '収まるものはありませんが、空腹なら食べてください。軽めの候補です。',
+  noSuggestions: '合うものが思いつきません。手元にあるものを教えてくれれば計算します。',
+  heavyDay: '今日はいつもよりかなり動いています。目標は変えていません。',
+  allergy: '実際の原材料は分からないので、アレルギーについては必ず確認してください。',
+  pending: 'まだです。カードを確定すると記録されます。',
+  confirmed: 'はい、「{name}」は記録にあります。',
+  notLogged: 'いいえ、記録にはありません。',
+  memory: '覚えているのは次の内容です。設定からいつでも削除できます。',
+  noMemory: 'まだ何もありません。避けているもの、好み、目標を教えてください。',
+  help: '食べたものを教えてくれれば計算します。「いつもの朝ごはん」「残りは？」「何を食べよう？」も使えます。避けている食品も覚えます。',
+};

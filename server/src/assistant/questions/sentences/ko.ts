@@ -1,0 +1,62 @@
+import type { Phrases } from '../../wording/phrasebook';
+import type { AnswerKey } from './en';
+
+export const ko: Phrases<AnswerKey> = {
+  kcal: '칼로리',
+  proteinG: '단백질',
+  carbG: '탄수화물',
+  fatG: '지방',
+  left: {
+    warm: ['목표 {target} 중 **{kcal} kcal** 남았어요.', '목표 {target} 중 **{kcal} kcal** 여유가 있네요.'],
+    soft: '목표 {target} 중 아직 **{kcal} kcal** 더 즐길 수 있어요. 천천히 드세요.',
+    sharp: '잔여 **{kcal} kcal**. 목표 {target}.',
+  },
+  over: {
+    warm: '목표 {target}보다 **{kcal} kcal** 넘었어요. 하루일 뿐이에요.',
+    soft: '목표 {target}보다 **{kcal} kcal** 넘었지만 괜찮아요. 그런 날도 있죠.',
+    sharp: '**{kcal} kcal** 초과. 목표 {target}.',
+  },
+  macroLeft: '{macro}은 목표 {target} g까지 **{grams} g** 남았어요.',
+  macroOver: '{macro}은 목표 {target} g보다 **{grams} g** 넘었어요.',
+  macrosLeft: '남은 양: 단백질 {proteinG} g, 탄수화물 {carbG} g, 지방 {fatG} g.',
+  counting: '이 카드를 확인했을 때 기준이에요.',
+  eaten: {
+    warm: '{day}: 목표 {target} 중 **{kcal} kcal** 먹었어요.',
+    soft: '{day}: 목표 {target} 중 **{kcal} kcal** 차곡차곡 기록했어요.',
+    sharp: '{day}: **{kcal}** / {target} kcal.',
+  },
+  macroEaten: '{day}: {macro} **{grams} g** (목표 {target} g).',
+  macroUnknown: '{macro} 수치는 알 수 없어요.',
+  nothingLogged: '{day}: 기록이 없어요.',
+  meals: '{day}, 모두 {kcal} kcal:',
+  average: '하루 평균 **{kcal} kcal** 먹었어요({days}일 중 기록이 있는 {logged}일 기준).',
+  noAverage: '최근 {days}일 동안 기록이 없어서 아직 평균이 없어요.',
+  numbers: '{name}: **{kcal} kcal**.',
+  macros: '단백질 {proteinG} g, 탄수화물 {carbG} g, 지방 {fatG} g.',
+  fits: {
+    warm: '들어가요. **{kcal} kcal** 남고요.',
+    soft: '네, 여유 있어요. 먹고도 **{kcal} kcal** 남아요.',
+    sharp: '가능. 잔여 **{kcal} kcal**.',
+  },
+  doesNotFit: {
+    warm: '**{kcal} kcal** 넘게 돼요. 선택은 맡길게요.',
+    soft: '**{kcal} kcal** 넘게 되지만, 드시고 싶다면 그래도 괜찮아요.',
+    sharp: '**{kcal} kcal** 초과.',
+  },
+  whichFood: '어떤 음식인지 모르겠어요. 이름을 알려 주시면 계산할게요.',
+  suggestions: {
+    warm: ['이 정도면 들어가요.', '후보는 이래요.'],
+    soft: '마음에 드는 게 있으면 골라 보세요.',
+    sharp: '후보입니다.',
+  },
+  nothingFits: '남은 양에 맞는 건 없지만 배고프면 드세요. 가벼운 것들이에요.',
+  noSuggestions: '맞는 게 떠오르지 않아요. 있는 걸 알려 주시면 계산할게요.',
+  heavyDay: '오늘은 평소보다 훨씬 많이 움직였어요. 목표는 그대로예요.',
+  allergy: '실제 재료는 알 수 없으니 알레르기 성분을 꼭 확인하세요.',
+  pending: '아직이에요. 카드에서 확인을 누르면 기록돼요.',
+  confirmed: '네, 기록에 있어요: {name}.',
+  notLogged: '아니요, 기록에 없어요.',
+  memory: '기억하는 내용이에요. 설정에서 언제든 지울 수 있어요.',
+  noMemory: '아직 없어요. 피하는 것, 좋아하는 것, 목표를 알려 주세요.',
+  help: '먹은 걸 말해 주시면 계산해요. “늘 먹던 아침”, “얼마나 남았어?”, “뭐 먹을까?”도 되고, 피하는 음식도 기억해요.',
+};

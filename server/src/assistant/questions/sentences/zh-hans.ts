@@ -1,0 +1,62 @@
+import type { Phrases } from '../../wording/phrasebook';
+import type { AnswerKey } from './en';
+
+export const zhHans: Phrases<AnswerKey> = {
+  kcal: '热量',
+  proteinG: '蛋白质',
+  carbG: '碳水',
+  fatG: '脂肪',
+  left: {
+    warm: ['目标{target}，还剩 **{kcal} kcal**。', '目标{target}，还有 **{kcal} kcal** 没花。'],
+    soft: '目标{target}，还可以慢慢享用 **{kcal} kcal**。',
+    sharp: '余 **{kcal} kcal**。目标{target}。',
+  },
+  over: {
+    warm: '比目标{target}多了 **{kcal} kcal**。一天而已。',
+    soft: '比目标{target}多了 **{kcal} kcal**，没关系的，每天本来就不一样。',
+    sharp: '超出 **{kcal} kcal**。目标{target}。',
+  },
+  macroLeft: '{macro}距离目标{target} g还差 **{grams} g**。',
+  macroOver: '{macro}比目标{target} g多了 **{grams} g**。',
+  macrosLeft: '还差蛋白质{proteinG} g、碳水{carbG} g、脂肪{fatG} g。',
+  counting: '这是确认这张卡片之后的数字。',
+  eaten: {
+    warm: '{day}吃了 **{kcal} kcal**，目标{target}。',
+    soft: '{day}你已经记下 **{kcal} kcal** 了，目标是{target}。',
+    sharp: '{day}：**{kcal}** / {target} kcal。',
+  },
+  macroEaten: '{day}的{macro}是 **{grams} g**，目标{target} g。',
+  macroUnknown: '我没有{macro}的数字。',
+  nothingLogged: '{day}没有记录。',
+  meals: '{day}一共{kcal} kcal：',
+  average: '平均每天 **{kcal} kcal**（{days}天中有记录的{logged}天）。',
+  noAverage: '最近{days}天没有记录，还算不出平均。',
+  numbers: '{name}：**{kcal} kcal**。',
+  macros: '蛋白质{proteinG} g、碳水{carbG} g、脂肪{fatG} g。',
+  fits: {
+    warm: '吃得下，还能剩 **{kcal} kcal**。',
+    soft: '可以的，吃完还有 **{kcal} kcal** 呢。',
+    sharp: '可以。余 **{kcal} kcal**。',
+  },
+  doesNotFit: {
+    warm: '会超出 **{kcal} kcal**，你来决定。',
+    soft: '会超出 **{kcal} kcal**，真的想吃也没关系。',
+    sharp: '超出 **{kcal} kcal**。',
+  },
+  whichFood: '我没看出是哪种食物。告诉我名字，我来算。',
+  suggestions: {
+    warm: ['这几样都在额度内：', '几个候选：'],
+    soft: '看看有没有合你心意的：',
+    sharp: '选一个：',
+  },
+  nothingFits: '额度内没有合适的，但饿了就吃。这几样比较轻：',
+  noSuggestions: '想不到合适的。告诉我你手边有什么，我来算。',
+  heavyDay: '你今天的活动量比平时大很多。目标没有改动。',
+  allergy: '我无法确定实际配料，请务必确认是否含有过敏原。',
+  pending: '还没有。确认卡片后才会记入。',
+  confirmed: '是的，“{name}”已经在记录里了。',
+  notLogged: '没有，记录里没有这一笔。',
+  memory: '我记得这些，你可以在设置里随时删除。',
+  noMemory: '还没有。告诉我你的忌口、喜好或目标，我会记住。',
+  help: '告诉我你吃了什么，我来算。也可以说“平时的早餐”，问“还剩多少”或“吃什么”，或告诉我你的忌口。',
+};

@@ -1,0 +1,62 @@
+import type { Phrases } from '../../wording/phrasebook';
+import type { AnswerKey } from './en';
+
+export const zhHant: Phrases<AnswerKey> = {
+  kcal: '熱量',
+  proteinG: '蛋白質',
+  carbG: '碳水',
+  fatG: '脂肪',
+  left: {
+    warm: ['目標{target}，還剩 **{kcal} kcal**。', '目標{target}，還有 **{kcal} kcal** 沒花。'],
+    soft: '目標{target}，還可以慢慢享用 **{kcal} kcal**。',
+    sharp: '餘 **{kcal} kcal**。目標{target}。',
+  },
+  over: {
+    warm: '比目標{target}多了 **{kcal} kcal**。一天而已。',
+    soft: '比目標{target}多了 **{kcal} kcal**，沒關係的，每天本來就不一樣。',
+    sharp: '超出 **{kcal} kcal**。目標{target}。',
+  },
+  macroLeft: '{macro}距離目標{target} g還差 **{grams} g**。',
+  macroOver: '{macro}比目標{target} g多了 **{grams} g**。',
+  macrosLeft: '還差蛋白質{proteinG} g、碳水{carbG} g、脂肪{fatG} g。',
+  counting: '這是確認這張卡片之後的數字。',
+  eaten: {
+    warm: '{day}吃了 **{kcal} kcal**，目標{target}。',
+    soft: '{day}你已經記下 **{kcal} kcal** 了，目標是{target}。',
+    sharp: '{day}：**{kcal}** / {target} kcal。',
+  },
+  macroEaten: '{day}的{macro}是 **{grams} g**，目標{target} g。',
+  macroUnknown: '我沒有{macro}的數字。',
+  nothingLogged: '{day}沒有紀錄。',
+  meals: '{day}一共{kcal} kcal：',
+  average: '平均每天 **{kcal} kcal**（{days}天中有紀錄的{logged}天）。',
+  noAverage: '最近{days}天沒有紀錄，還算不出平均。',
+  numbers: '{name}：**{kcal} kcal**。',
+  macros: '蛋白質{proteinG} g、碳水{carbG} g、脂肪{fatG} g。',
+  fits: {
+    warm: '吃得下，還能剩 **{kcal} kcal**。',
+    soft: '可以的，吃完還有 **{kcal} kcal** 呢。',
+    sharp: '可以。餘 **{kcal} kcal**。',
+  },
+  doesNotFit: {
+    warm: '會超出 **{kcal} kcal**，你來決定。',
+    soft: '會超出 **{kcal} kcal**，真的想吃也沒關係。',
+    sharp: '超出 **{kcal} kcal**。',
+  },
+  whichFood: '我沒看出是哪種食物。告訴我名字，我來算。',
+  suggestions: {
+    warm: ['這幾樣都在額度內：', '幾個候選：'],
+    soft: '看看有沒有合你心意的：',
+    sharp: '選一個：',
+  },
+  nothingFits: '額度內沒有合適的，但餓了就吃。這幾樣比較輕：',
+  noSuggestions: '想不到合適的。告訴我你手邊有什麼，我來算。',
+  heavyDay: '你今天的活動量比平時大很多。目標沒有更動。',
+  allergy: '我無法確定實際成分，請務必確認是否含有過敏原。',
+  pending: '還沒有。確認卡片後才會記入。',
+  confirmed: '是的，「{name}」已經在紀錄裡了。',
+  notLogged: '沒有，紀錄裡沒有這一筆。',
+  memory: '我記得這些，你可以在設定裡隨時刪除。',
+  noMemory: '還沒有。告訴我你的忌口、喜好或目標，我會記住。',
+  help: '告訴我你吃了什麼，我來算。也可以說「平時的早餐」，問「還剩多少」或「吃什麼」，或告訴我你的忌口。',
+};

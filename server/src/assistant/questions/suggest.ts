@@ -1,0 +1,139 @@
+import { mealFromItems } from '@tracker/core/cards/meal';
+import type { Budget } from '@tracker/core/diary/budget';
+import { localClock } from '@tracker/core/diary/days';
+import { currentFood, unmergedFoods } from '@tracker/core/foods/merged-foods';
+import { isInSlot, type Slot } from '@tracker/core/messages/when';
+import type { Suggestion } from '@tracker/core/records/conversation';
+import { derivedId } from '@tracker/core/records/ids';
+import type { FoodDraft, Meal } from '@tracker/core/records/meals';
+import { nameKey } from '@tracker/core/text/names';
+import { mealFromUsual } from '@tracker/core/usuals/usual-entry';
+
+import { baseKeyOf, catalogueFood, localName, suggestedFoods, type MealSlot } from '../../foods/catalogue';
+import type { FoodRef } from '../../foods/mention';
+import { resolveFoods } from '../../foods/resolve-foods';
+import type { Turn } from '../account-view';
+import { lastReply } from '../history';
+import { resolveContextOf } from '../meals/served';
+import { seededFraction } from '../wording/phrasebook';
+import { budgetFit } from './budget-fit';
+import type { Contents, FoodFilter } from './food-filter';
+
+interface Candidate {
+  meal: Meal;
+  /** The Foods behind it that the user does not have yet. */
+  foods: FoodDraft[];
+  familiarity: number;
+  /** At most one of a family is offered at a time. */
+  family: string;
+}
+
+const SHOWN = 3;
+const CATALOGUE_SAMPLE = 40;
+const SHARE_OF_DAY: Record<MealSlot, number> = { breakfast: 0.22, meal: 0.32, snack: 0.1 };
+const WEIGHT = { usual: 1, ownFood: 0.4, liked: 0.3, chance: 0.5, justOffered: -1.2, eatenToday: -0.6 };
+
+function mealSlot(asked: Slot | null, { request }: Turn, { remaining, targets }: Budget): MealSlot {
+  const clock = localClock(request.sentAt, request.timeZone);
+  const slot =
+    asked ?? (['late', 'breakfast', 'lunch', 'dinner'] as const).find((each) => isInSlot(clock, each));
+  const isLate = slot === 'late' && (asked !== null || clock >= '22:00');
+  if (!slot || slot === 'snack' || slot === 'afternoon' || isLate) return 'snack';
+  if (remaining.kcal < (targets.calorieTarget * SHARE_OF_DAY.meal) / 2) return 'snack';
+  return slot === 'breakfast' ? slot : 'meal';
+}
+
+/** Goes through the resolver, so that the numbers shown are the ones that naming the food would log. */
+function served(food: FoodRef, family: string, familiarity: number, turn: Turn): Candidate {
+  const { sentAt, timeZone } = turn.request;
+  const mention = { food, said: '', amount: null, stated: null, role: 'main' } as const;
+  const { items, foods } = resolveFoods([mention], resolveContextOf(turn));
+  return {
+    meal: mealFromItems(items, { eatenAt: sentAt, timeZone, source: 'text' }),
+    foods,
+    familiarity,
+    family,
+  };
+}
+
+function candidatesFor(slot: MealSlot, filter: FoodFilter, turn: Turn): Candidate[] {
+  const { account, request } = turn;
+  const usuals = account.usuals.map((usual) => ({
+    meal: mealFromUsual(usual, request.sentAt, request.timeZone),
+    foods: [],
+    familiarity: WEIGHT.usual,
+    family: usual.id,
+  }));
+  // The user's foods include butter and beer, so only those that the catalogue would suggest count.
+  const ownKeys = new Set(unmergedFoods(account.foods).map(({ key }) => key));
+  const listed = suggestedFoods(slot)
+    .filter((food) => ownKeys.has(food.key) || localName(food, request.locale))
+    .filter((food) => filter.allows({ names: [], dietTags: food.tags, listed: [food] }))
+    .map((food) => ({
+      food,
+      order: seededFraction(`${request.id}/${food.key}`) - Number(ownKeys.has(food.key)),
+    }))
+    .sort((a, b) => a.order - b.order)
+    .slice(0, CATALOGUE_SAMPLE)
+    .map(({ food }) =>
+      served(
+        { kind: 'catalogue', key: food.key },
+        baseKeyOf(food),
+        ownKeys.has(food.key) ? WEIGHT.ownFood : 0,
+        turn,
+      ),
+    );
+  return [...usuals, ...listed];
+}
+
+function contentsOf({ meal, foods }: Candidate, { account }: Turn): Contents {
+  const parts = meal.items.map(({ foodId }) =>
+    foodId === null
+      ? undefined
+      : (foods.find(({ id }) => id === foodId) ?? currentFood(foodId, account.foods)),
+  );
+  return {
+    names: [meal.name, ...meal.items.map(({ name }) => name)],
+    dietTags: parts.every((part) => part?.dietTags) ? parts.flatMap((part) => part?.dietTags ?? []) : null,
+    listed: parts.flatMap((part) => (part && catalogueFood(part.key)) ?? []),
+    nutrition: meal,
+  };
+}
+
+/** Meals that fit what is left, the hour and the user. When nothing fits, light ones marked as over. */
+export function suggest(turn: Turn, budget: Budget, filter: FoodFilter, asked: Slot | null): Suggestion[] {
+  const { account, request, today } = turn;
+  const slot = mealSlot(asked, turn, budget);
+  const allowed = candidatesFor(slot, filter, turn)
+    .map((candidate) => ({ ...candidate, contents: contentsOf(candidate, turn) }))
+    .filter(({ meal, contents }) => meal.kcal > 0 && filter.allows(contents));
+  const slotKcal = budget.targets.calorieTarget * SHARE_OF_DAY[slot];
+  const fitting = allowed.filter(({ meal }) => meal.kcal <= budget.remaining.kcal);
+  const pool = fitting.length > 0 ? fitting : allowed.filter(({ meal }) => meal.kcal <= slotKcal);
+  const idealKcal = fitting.length > 0 ? Math.min(slotKcal, budget.remaining.kcal) : slotKcal / 2;
+  const justOffered = lastReply(turn)?.suggestions.map(({ entry }) => entry.name) ?? [];
+  const eatenToday = account.entries.filter(({ day }) => day === today).map(({ name }) => name);
+  const ranked = pool
+    .map((candidate) => ({
+      ...candidate,
+      score:
+        budgetFit(candidate.meal, budget, idealKcal) +
+        candidate.familiarity +
+        WEIGHT.liked * Number(filter.isLiked(candidate.contents)) +
+        WEIGHT.chance * seededFraction(`${candidate.meal.name}/${request.id}`) +
+        WEIGHT.justOffered * Number(justOffered.includes(candidate.meal.name)) +
+        WEIGHT.eatenToday * Number(eatenToday.includes(candidate.meal.name)),
+    }))
+    .sort((a, b) => b.score - a.score);
+  const isAlike = (a: Candidate, b: Candidate): boolean =>
+    a.family === b.family || nameKey(a.meal.name) === nameKey(b.meal.name);
+  const shown: Candidate[] = [];
+  for (const candidate of ranked) {
+    if (shown.length < SHOWN && !shown.some((other) => isAlike(candidate, other))) shown.push(candidate);
+  }
+  return shown.map(({ meal, foods }, position) => ({
+    entry: { ...meal, id: derivedId('suggestion', request.id, position) },
+    foods,
+    overBudget: meal.kcal > budget.remaining.kcal,
+  }));
+}
