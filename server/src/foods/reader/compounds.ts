@@ -61,7 +61,10 @@ export function areOneFood(
     others.length === 1 && others[0]?.script === 'han' && isKind(head.listed, 'treat', 'dish', 'filled');
   if (script !== 'latin' && others.length > 0 && !isPartOfName) return false;
   if (!isSpaced)
-    return !isKind(describing.listed, 'dish', 'filled', 'starch') || !isKind(head.listed, 'drink', 'filled');
+    return (
+      !(isKind(describing.listed, 'dish', 'filled') || describing.listed.group === 'grains') ||
+      !isKind(head.listed, 'drink', 'filled')
+    );
   const isSpaceAListMark = script !== 'latin' && script !== 'hangul';
   return !isSpaceAListMark && clearlyDescribes(describing.listed, head.listed);
 }

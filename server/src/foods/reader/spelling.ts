@@ -6,6 +6,8 @@ import { isInDictionary, rarityOf } from './ordinary-words';
 
 const SHORTEST_CORRECTED = 5;
 const SHORTEST_WITH_ANY_SLIP = 8;
+// Each one costs a scan of the dictionary. Any more in a message stay unknown words.
+const MAX_TYPOS = 12;
 
 /** A word as it sounds, roughly: what stays the same through doubled letters and wrong vowels. */
 function skeleton(word: string): string {
@@ -74,12 +76,14 @@ export function correctSpelling(
   lexicon: Lexicon,
   isKnownElsewhere: (atom: Atom) => boolean,
 ): Atom[] {
+  let suspects = 0;
   return atoms.flatMap((atom) => {
     const { plain, script } = atom;
     if (script !== 'latin' || plain.length < SHORTEST_CORRECTED) return [atom];
     const isKnown = lexicon.vocabulary.has(plain) || lexicon.sensesOf(lexicon.stemOf(atom));
     if (isKnown || rarityOf(plain, lexicon.language) !== 'strange' || isKnownElsewhere(atom)) return [atom];
-    const words = respelled(plain, lexicon);
+    const words = suspects < MAX_TYPOS ? respelled(plain, lexicon) : undefined;
+    if (words) suspects += 1;
     if (!words || (words.length === 1 && isInDictionary([atom.text, plain], lexicon.language))) return [atom];
     return words.map((word) => ({ ...atom, text: word, plain: word }));
   });
