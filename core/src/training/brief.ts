@@ -2,7 +2,7 @@ import { instantAt, localDay, shiftDay, weekdayOf } from '../diary/days';
 import type { Draft } from '../records/rows';
 import type { Locale } from '../records/vocabulary';
 import { readProfile, type Profile } from './profile';
-import { isBusyBetween, MINUTE_MS, scheduleWithEdges, withoutEdges, type Week } from './rules';
+import { busyTest, MINUTE_MS, scheduleWithEdges, withoutEdges, type Week } from './rules';
 import { WEEK_LENGTH, type ScheduledDay, type TrainingRecords } from './schedule';
 
 // Minutes after midnight.
@@ -32,6 +32,8 @@ export interface Brief extends PlanInput {
   openDates: string[];
   /** How many of the week's days are not past. */
   daysLeft: number;
+  today: string;
+  isBusy: ReturnType<typeof busyTest>;
 }
 
 export function briefFor(input: PlanInput): Brief {
@@ -54,6 +56,8 @@ export function briefFor(input: PlanInput): Brief {
       .filter(({ intensity, sessions }) => intensity === null && sessions.every(({ offPlan }) => offPlan))
       .map(({ date }) => date),
     daysLeft: left.length,
+    today,
+    isBusy: busyTest(input.busyBlocks),
   };
 }
 
@@ -65,9 +69,7 @@ function clockOf(minutes: number): string {
 export function freeStart(brief: Brief, date: string, minutes: number): string | null {
   // Counted from noon, because clocks change at night.
   const noon = Date.parse(instantAt(date, clockOf(NOON), brief.timeZone));
-  const notBefore = localDay(brief.now, brief.timeZone) === date ? brief.now.getTime() : -Infinity;
-  const dayMs = 24 * 60 * MINUTE_MS;
-  const blocks = brief.busyBlocks.filter((block) => isBusyBetween(noon - dayMs, noon + dayMs, [block]));
+  const notBefore = brief.today === date ? brief.now.getTime() : -Infinity;
   const usual = USUAL_START[weekdayOf(date) % 6 === 0 ? 'weekend' : 'weekday'];
   const starts: number[] = [];
   for (let start = EARLIEST_START; start + minutes <= LATEST_END; start += STEP_MINUTES) starts.push(start);
@@ -75,7 +77,7 @@ export function freeStart(brief: Brief, date: string, minutes: number): string |
     .sort((a, b) => Math.abs(a - usual) - Math.abs(b - usual))
     .find((start) => {
       const instant = noon + (start - NOON) * MINUTE_MS;
-      return instant >= notBefore && !isBusyBetween(instant, instant + minutes * MINUTE_MS, blocks);
+      return instant >= notBefore && !brief.isBusy(instant, instant + minutes * MINUTE_MS);
     });
   return free === undefined ? null : clockOf(free);
 }

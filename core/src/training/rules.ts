@@ -26,8 +26,10 @@ export function withoutEdges<Day>(days: readonly Day[]): Day[] {
   return days.slice(EDGE_DAYS, -EDGE_DAYS);
 }
 
-export function isBusyBetween(start: number, end: number, blocks: TrainingRecords['busyBlocks']): boolean {
-  return blocks.some((block) => Date.parse(block.start) < end && Date.parse(block.end) > start);
+/** Returns a test of whether a stretch of time, in epoch milliseconds, meets any of the blocks. */
+export function busyTest(blocks: TrainingRecords['busyBlocks']): (start: number, end: number) => boolean {
+  const spans = blocks.map((block) => ({ from: Date.parse(block.start), to: Date.parse(block.end) }));
+  return (start, end) => spans.some(({ from, to }) => from < end && to > start);
 }
 
 function overlapsBusyHours(
@@ -37,7 +39,7 @@ function overlapsBusyHours(
 ): boolean {
   if (status !== 'planned' || startTime === null) return false;
   const start = Date.parse(instantAt(date, startTime, timeZone));
-  return isBusyBetween(start, start + minutes * MINUTE_MS, blocks);
+  return busyTest(blocks)(start, start + minutes * MINUTE_MS);
 }
 
 function runsOf(days: readonly ScheduledDay[], length: number): ScheduledDay[][] {

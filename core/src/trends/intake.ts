@@ -1,6 +1,6 @@
+import { dailyAverage } from '../diary/averages';
 import { targetsOn } from '../diary/budget';
 import { daysFrom, shiftDay } from '../diary/days';
-import { MACROS, roundNutrition, sumNutrition, type Nutrient } from '../diary/nutrition';
 import type { Meal, Nutrition, Targets } from '../records/meals';
 import type { Draft } from '../records/rows';
 
@@ -31,17 +31,18 @@ function mean(values: readonly number[]): number {
 
 function intakeOver(
   days: readonly string[],
-  meals: Map<string, Meal[]>,
+  entries: readonly Meal[],
   history: readonly Draft<'target'>[],
 ): Intake {
-  const logged = days.filter((day) => meals.has(day));
+  const { average, loggedDays } = dailyAverage(entries, days);
+  const logged = days.filter((day) => entries.some((entry) => entry.day === day));
   const held = (logged.length > 0 ? logged : days).map((day) => targetsOn(day, history));
   const target = (name: keyof Targets): number => Math.round(mean(held.map((targets) => targets[name])));
   return {
     firstDay: days[0]!,
     lastDay: days.at(-1)!,
-    loggedDays: logged.length,
-    eaten: averageOf(logged.map((day) => sumNutrition(meals.get(day)!))),
+    loggedDays,
+    eaten: average,
     targets: {
       calorieTarget: target('calorieTarget'),
       proteinTarget: target('proteinTarget'),
@@ -49,15 +50,6 @@ function intakeOver(
       fatTarget: target('fatTarget'),
     },
   };
-}
-
-function averageOf(totals: Nutrition[]): Nutrition | null {
-  if (totals.length === 0) return null;
-  const of = (nutrient: Nutrient): number | null => {
-    const known = totals.flatMap((total) => total[nutrient] ?? []);
-    return known.length > 0 ? mean(known) : null;
-  };
-  return roundNutrition({ kcal: of('kcal')!, proteinG: of(MACROS[0]), carbG: of('carbG'), fatG: of('fatG') });
 }
 
 /** The range as a whole and bar by bar, oldest first. The last bar ends today. */
@@ -68,11 +60,9 @@ export function intakeTrend(
   targetHistory: readonly Draft<'target'>[],
 ): { whole: Intake; bars: Intake[] } {
   const days = daysFrom(firstDayOf(range, today), range);
-  const meals = new Map<string, Meal[]>();
-  for (const entry of entries) meals.set(entry.day, [...(meals.get(entry.day) ?? []), entry]);
   const bars: Intake[] = [];
   for (let end = range; end > 0; end -= DAYS_PER_BAR[range]) {
-    bars.unshift(intakeOver(days.slice(Math.max(0, end - DAYS_PER_BAR[range]), end), meals, targetHistory));
+    bars.unshift(intakeOver(days.slice(Math.max(0, end - DAYS_PER_BAR[range]), end), entries, targetHistory));
   }
-  return { whole: intakeOver(days, meals, targetHistory), bars };
+  return { whole: intakeOver(days, entries, targetHistory), bars };
 }
