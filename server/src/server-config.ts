@@ -6,7 +6,12 @@ export function serverConfig({ apple, appStore, localPassphrase, model }: Settin
   const withoutStore = apple ? 'none' : 'local';
   return {
     signIn: apple
-      ? { method: 'apple', clientId: apple.servicesId, redirectUri: apple.redirectUri }
+      ? {
+          method: 'apple',
+          clientId: apple.servicesId,
+          redirectUri: apple.redirectUri,
+          authorizeUrl: `${apple.issuer}/auth/authorize`,
+        }
       : { method: 'local', needsPassphrase: localPassphrase !== undefined },
     billing: appStore ? { store: 'appStore', productId: appStore.productId } : { store: withoutStore },
     hasModel: model !== undefined,

@@ -1,10 +1,15 @@
 import type { Tier } from '../records/vocabulary';
 
+export interface AppleSignIn {
+  method: 'apple';
+  authorizeUrl: string;
+  clientId: string;
+  redirectUri: string;
+}
+
 /** `GET /config`, which needs no sign-in. */
 export interface ServerConfig {
-  signIn:
-    | { method: 'local'; needsPassphrase: boolean }
-    | { method: 'apple'; clientId: string; redirectUri: string };
+  signIn: { method: 'local'; needsPassphrase: boolean } | AppleSignIn;
   billing: { store: 'local' } | { store: 'appStore'; productId: string } | { store: 'none' };
   hasModel: boolean;
 }

@@ -11,6 +11,7 @@ import type { AppEnv, Services } from '../services';
 import { pullPage, type PullRequest } from '../sync/pull';
 import { findAccount } from './accounts';
 import type { AppleService } from './apple-service';
+import { eraseAccount } from './deletion';
 
 /** The items of a JSON array, a page at a time, so that years of history never sit in memory. */
 async function* liveRowsAsJson(database: Database, request: PullRequest): AsyncGenerator<string> {
@@ -31,11 +32,7 @@ export function accountRoutes(
 ): Hono<AppEnv> {
   return new Hono<AppEnv>()
     .delete('/account', async (context) => {
-      // Every other table cascades from this row.
-      const [deleted] = await database
-        .delete(accounts)
-        .where(eq(accounts.id, context.var.userId))
-        .returning();
+      const deleted = await eraseAccount(database, eq(accounts.id, context.var.userId));
       if (deleted?.appleGrant) {
         await apple
           ?.revoke(deleted.appleGrant)

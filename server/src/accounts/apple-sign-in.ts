@@ -10,6 +10,7 @@ import { appleAccountId } from './apple-account';
 import { appleCallbackRoutes } from './apple-callback';
 import { appleRefused, type AppleService } from './apple-service';
 import { bearerToken, callerFinder } from './authenticate';
+import { eraseAccount } from './deletion';
 import { sha256, startSignIn } from './tokens';
 
 const signInSchema = z.object({
@@ -41,8 +42,7 @@ async function spendNonce(database: Database, hash: string, expiresAt: Date, now
 async function applyEvent(database: Database, { type, sub }: z.output<typeof eventSchema>): Promise<void> {
   const isTheirs = eq(accounts.appleSub, sub);
   // Apple's documents spell this event both ways.
-  if (type === 'account-delete' || type === 'account-deleted')
-    await database.delete(accounts).where(isTheirs);
+  if (type === 'account-delete' || type === 'account-deleted') await eraseAccount(database, isTheirs);
   if (type === 'consent-revoked') {
     const [account] = await database.update(accounts).set({ appleGrant: null }).where(isTheirs).returning();
     if (account) await database.delete(signIns).where(eq(signIns.userId, account.id));

@@ -58,6 +58,9 @@ export const signIns = pgTable(
   (table) => [index('sign_ins_by_user').on(table.userId)],
 );
 
+/** Lets an account's other devices learn that it was deleted, and clear their copies. */
+export const deletedAccounts = pgTable('deleted_accounts', { idHash: text('id_hash').primaryKey() });
+
 export const usedNonces = pgTable('used_nonces', {
   hash: text('hash').primaryKey(),
   expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),

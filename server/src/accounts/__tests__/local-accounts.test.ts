@@ -139,6 +139,10 @@ describe('the account', () => {
     const returned = await signIn('leaver');
     expect((await tablet.post('/sync', { rows: [] })).status).toBe(401);
     expect((await refresh(tablet.refreshToken)).status).toBe(401);
+    const reasonFor = async (userId) =>
+      (await visitor.post('/auth/refresh', { refreshToken: tablet.refreshToken, userId })).body.error;
+    expect(await reasonFor(tablet.userId)).toBe('account_deleted');
+    expect(await reasonFor(crypto.randomUUID())).toBe('unauthorized');
     expect(returned.userId).not.toBe(phone.userId);
     expect(await returned.pullAll()).toEqual([]);
   });
