@@ -4,7 +4,7 @@ import axe from 'axe-core';
 import { describe, expect, it } from 'vitest';
 
 import palette from '../../mobile/constants/palette.json';
-import { FILLS, INKS, MARKS, SURFACES } from '../../mobile/constants/theme';
+import { APPLE_FILLS, FILLS, INKS, MARKS, SURFACES } from '../../mobile/constants/theme';
 
 const { Color, getContrast } = axe.commons.color;
 
@@ -24,6 +24,7 @@ describe.each(['light', 'dark'] as const)('the %s palette', (scheme) => {
 
   it('gives text 4.5:1 on every surface and fill', () => {
     expect([...below(4.5, INKS, SURFACES), ...below(4.5, ['onAction'], FILLS)]).toEqual([]);
+    expect(below(4.5, ['onApple'], APPLE_FILLS)).toEqual([]);
   });
 
   it('gives marks and control edges 3:1 on every surface', () => {

@@ -33,11 +33,13 @@ export const INKS = [
 export const MARKS = ['energyMark', 'proteinMark', 'carbMark', 'fatMark', 'controlEdge'] as const;
 /** Solid fills, which carry `onAction` text. */
 export const FILLS = ['action', 'actionHeld', 'alertCopy'] as const;
+/** Apple's own sign-in button, which carries `onApple` text. */
+export const APPLE_FILLS = ['apple', 'appleHeld'] as const;
 
 export type Surface = (typeof SURFACES)[number];
-export type Ink = (typeof INKS)[number] | 'onAction';
+export type Ink = (typeof INKS)[number] | 'onAction' | 'onApple';
 export type Mark = (typeof MARKS)[number];
-export type Fill = (typeof FILLS)[number];
+export type Fill = (typeof FILLS | typeof APPLE_FILLS)[number];
 
 export const MACRO_COLORS: Record<Macro, { wash: Surface; ink: Ink; mark: Mark }> = {
   proteinG: { wash: 'proteinWash', ink: 'proteinCopy', mark: 'proteinMark' },

@@ -1,7 +1,7 @@
 import type { Tokens } from '@tracker/core/api/account';
 import { oneAtATime } from '@tracker/core/sync/one-at-a-time';
 
-import { isRefusal, request, type Method, type RequestOptions } from './http';
+import { isRefusal, request, type ApiError, type Method, type RequestOptions } from './http';
 import { readTokens, writeTokens } from './token-vault';
 
 export type AccountApi = <Answer>(
@@ -12,8 +12,13 @@ export type AccountApi = <Answer>(
 
 class SignedOutError extends Error {}
 
+// Apple's refusal is a 401 too, but says nothing about this sign-in.
+function isExpired(error: unknown): error is ApiError {
+  return isRefusal(error, 401) && error.problem.error !== 'apple_refused';
+}
+
 /** Calls the server as one account and never as another. A 401 gets one refresh, then `onSignedOut`. */
-export function accountApi(userId: string, onSignedOut: () => void): AccountApi {
+export function accountApi(userId: string, onSignedOut: (isDeleted: boolean) => void): AccountApi {
   const refreshes = oneAtATime();
 
   // Read for each call, since another browser tab may have refreshed or switched account.
@@ -28,7 +33,7 @@ export function accountApi(userId: string, onSignedOut: () => void): AccountApi 
       const held = await currentTokens();
       if (held.sessionToken !== refused.sessionToken) return held;
       const renewed = await request<Tokens>('POST', '/auth/refresh', {
-        body: { refreshToken: held.refreshToken },
+        body: { refreshToken: held.refreshToken, userId },
       });
       // The user may have signed out while the answer was on its way.
       await currentTokens();
@@ -43,11 +48,12 @@ export function accountApi(userId: string, onSignedOut: () => void): AccountApi 
     try {
       const tokens = await currentTokens();
       return await send(tokens).catch(async (error: unknown) => {
-        if (!isRefusal(error, 401)) throw error;
+        if (!isExpired(error)) throw error;
         return send(await refresh(tokens));
       });
     } catch (error) {
-      if (error instanceof SignedOutError || isRefusal(error, 401)) onSignedOut();
+      if (error instanceof SignedOutError) onSignedOut(false);
+      if (isExpired(error)) onSignedOut(error.problem.error === 'account_deleted');
       throw error;
     }
   };

@@ -9,15 +9,17 @@ export interface Account {
   replica: Replica;
 }
 
+/** Why the last account was closed, unless the user signed out. */
+export type SessionEnding = 'expired' | 'deleted';
+
 interface AccountState {
   account: Account | null;
   /** Rises whenever the replica changes, which is what re-runs the selectors that read it. */
   revision: number;
-  /** Why the last account was closed, when the user did not ask for it. */
-  wasSignedOut: boolean;
+  ending: SessionEnding | null;
 }
 
-export const useAccount = create<AccountState>(() => ({ account: null, revision: 0, wasSignedOut: false }));
+export const useAccount = create<AccountState>(() => ({ account: null, revision: 0, ending: null }));
 
 export function currentAccount(): Account {
   const { account } = useAccount.getState();

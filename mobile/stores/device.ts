@@ -13,16 +13,27 @@ interface DeviceState {
   theme: ThemeChoice;
   locale: Locale | null;
   server: ServerConfig | null;
+  /** The account that local sign-in gave, until Sign in with Apple has adopted it. */
+  localUserId: string | null;
 }
 
 /** What this device keeps whoever is signed in. public/index.html reads `theme` from it too. */
 export const useDevice = create<DeviceState>()(
-  persist((): DeviceState => ({ deviceId: randomUUID(), theme: 'system', locale: null, server: null }), {
-    name: 'device',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): DeviceState => ({
+      deviceId: randomUUID(),
+      theme: 'system',
+      locale: null,
+      server: null,
+      localUserId: null,
+    }),
+    {
+      name: 'device',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 );
 
 export async function refreshServerConfig(): Promise<ServerConfig> {

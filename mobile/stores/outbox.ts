@@ -54,7 +54,9 @@ function show(changed: OutgoingMessage[]): void {
 }
 
 function keep(account: Account, message: OutgoingMessage): void {
-  if (isCurrent(account)) show([message]);
+  // A late answer must not write to an account that has been erased.
+  if (!isCurrent(account)) return;
+  show([message]);
   deviceStorage.set(keyOf(account, message.request.id), JSON.stringify(message)).catch(showStorageFailure);
 }
 

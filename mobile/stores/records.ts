@@ -39,7 +39,16 @@ export function savePreferences(changed: Partial<Preferences>): void {
   save({ put: preferenceRows(changed) });
 }
 
+/** Undo puts back every row that the changes touched, as it was. */
+export function saveWithUndo(changes: Pick<Changes, 'put' | 'remove'>, message: string): void {
+  const { find } = currentAccount().replica;
+  const { put = [], remove = [] } = changes;
+  const before = [...put, ...remove].map((ref) => find(ref)).filter((row) => row?.deleted === false);
+  const added = put.filter((row) => find(row)?.deleted !== false);
+  save(changes);
+  showToast({ message, undo: () => save({ put: before, remove: added }) });
+}
+
 export function removeWithUndo(row: Draft, message: string): void {
-  save({ remove: [row] });
-  showToast({ message, undo: () => save({ put: [row] }) });
+  saveWithUndo({ remove: [row] }, message);
 }

@@ -18,6 +18,7 @@ export const RANGES = {
 } as const satisfies Record<string, Range>;
 
 export const MAX_NAME_LENGTH = 200;
+export const MAX_ALIASES = 20;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_ITEMS_PER_ENTRY = 100;
 export const MAX_ROWS_PER_PUSH = 1000;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { localDay } from '../diary/days';
 import { dayField, idField, instantField, nameField, orNull, rangeField, timeZoneField } from './fields';
-import { MAX_ITEMS_PER_ENTRY, RANGES } from './limits';
+import { MAX_ALIASES, MAX_ITEMS_PER_ENTRY, RANGES } from './limits';
 import { DIET_TAGS, ENTRY_SOURCES, FOOD_ORIGINS, ITEM_ORIGINS, UNITS } from './vocabulary';
 
 const macroField = orNull(rangeField(RANGES.macroG));
@@ -46,7 +46,7 @@ export const mealEntryFields = mealFields
 
 export const usualMealFields = nutritionSchema.extend({
   name: nameField,
-  aliases: z.array(nameField).max(20).default([]),
+  aliases: z.array(nameField).max(MAX_ALIASES).default([]),
   items: itemsField,
 });
 

@@ -11,18 +11,36 @@ import { EntryAmountFields, EntryRememberSwitch } from './entry-item-fields';
 import { EntryItems } from './entry-items';
 import type { EntryEditor } from './use-entry-form';
 
-export function EntryFields({
-  editor,
-  openItem = null,
-}: {
+interface EntryFieldsProps {
   editor: EntryEditor;
   openItem?: number | null;
-}): ReactNode {
+}
+
+/** A meal's items and totals. */
+export function EntryNumberFields({ editor, openItem = null }: EntryFieldsProps): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(openItem);
+  const { items } = editor.form.values;
+  const hasSeveral = items.length > 1;
+  const onlyItem = hasSeveral ? undefined : items[0];
+  return (
+    <>
+      {hasSeveral && <EntryItems editor={editor} open={open} onOpen={setOpen} />}
+      {hasSeveral && (
+        <Copy kind="eyebrow" ink="copyQuiet">
+          {t('entry.total')}
+        </Copy>
+      )}
+      {onlyItem && <EntryAmountFields editor={editor} item={onlyItem} position={0} />}
+      <NutritionFields name="totals" onChange={editor.changeTotals} />
+      {onlyItem && <EntryRememberSwitch editor={editor} item={onlyItem} position={0} />}
+    </>
+  );
+}
+
+export function EntryFields({ editor, openItem }: EntryFieldsProps): ReactNode {
+  const { t } = useTranslation();
   const { values, setFieldValue } = editor.form;
-  const hasSeveral = values.items.length > 1;
-  const onlyItem = hasSeveral ? undefined : values.items[0];
   return (
     <>
       <NameField name="name" label={t('entry.name')} />
@@ -44,15 +62,7 @@ export function EntryFields({
           />
         </Cell>
       </Row>
-      {hasSeveral && <EntryItems editor={editor} open={open} onOpen={setOpen} />}
-      {hasSeveral && (
-        <Copy kind="eyebrow" ink="copyQuiet">
-          {t('entry.total')}
-        </Copy>
-      )}
-      {onlyItem && <EntryAmountFields editor={editor} item={onlyItem} position={0} />}
-      <NutritionFields name="totals" onChange={editor.changeTotals} />
-      {onlyItem && <EntryRememberSwitch editor={editor} item={onlyItem} position={0} />}
+      <EntryNumberFields editor={editor} openItem={openItem} />
     </>
   );
 }

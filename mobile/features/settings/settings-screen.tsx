@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { targetsOn } from '@tracker/core/diary/budget';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { SwitchRow } from '@/components/switch-row';
 import { CalendarSettingsRow } from '@/features/calendar/calendar-settings-row';
+import { AccountSection } from '@/features/account/account-section';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/stores/clock';
 import { useDevice } from '@/stores/device';
@@ -22,6 +24,7 @@ import { SettingsTone } from './settings-tone';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const preferences = usePreferences();
   const hasModel = useDevice((device) => device.server?.hasModel);
   const targets = targetsOn(useToday(), useRows('target'));
@@ -34,6 +37,18 @@ export function SettingsScreen(): ReactNode {
           title={t('settings.targets')}
           detail={format.kcal(targets.calorieTarget)}
           onPress={() => setEditingTargets(true)}
+        />
+        <ListRow
+          icon="bookmark-outline"
+          title={t('usuals.title')}
+          detail={t('usuals.summary')}
+          onPress={() => navigation.navigate('Usuals')}
+        />
+        <ListRow
+          icon="bulb-outline"
+          title={t('memory.title')}
+          detail={t('memory.summary')}
+          onPress={() => navigation.navigate('Memory')}
         />
         <SettingsLanguage />
         <CalendarSettingsRow />
@@ -50,6 +65,7 @@ export function SettingsScreen(): ReactNode {
       <SettingsAppearance choice={preferences.theme} onChange={(theme) => savePreferences({ theme })} />
       <SettingsTone tone={preferences.tone} onChange={(tone) => savePreferences({ tone })} />
       <SettingsPhone />
+      <AccountSection />
       <Notice text={t('settings.notMedical')} />
       {isEditingTargets && (
         <SettingsTargetsSheet targets={targets} onClose={() => setEditingTargets(false)} />

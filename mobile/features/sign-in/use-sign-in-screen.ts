@@ -1,59 +1,66 @@
 import type { ServerConfig, Tokens } from '@tracker/core/api/account';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ApiError, request } from '@/services/http';
-import { useAccount } from '@/stores/account';
+import { useAccount, type SessionEnding } from '@/stores/account';
 import { refreshServerConfig, useDevice } from '@/stores/device';
 import { startSession } from '@/stores/session';
 
 const LOCAL_ACCOUNT_NAME = 'local';
 
+type Failure = 'welcome.refused' | 'common.unreachable';
+
 interface SignInScreenState {
+  /** Unknown until the server has answered once. */
   method: ServerConfig['signIn'] | undefined;
   passphrase: string;
   isBusy: boolean;
-  problem: string | null;
+  failure: Failure | null;
+  ending: SessionEnding | null;
   setPassphrase(passphrase: string): void;
+  askServer(): void;
   signInLocally(): void;
 }
 
+async function openLocalAccount(passphrase: string): Promise<void> {
+  if ((await refreshServerConfig()).signIn.method !== 'local') return;
+  const body = { name: LOCAL_ACCOUNT_NAME, passphrase: passphrase || undefined };
+  const tokens = await request<Tokens>('POST', '/auth/local', { body });
+  useDevice.setState({ localUserId: tokens.userId });
+  await startSession(tokens);
+}
+
 export function useSignInScreen(): SignInScreenState {
-  const { t } = useTranslation();
   const method = useDevice((device) => device.server?.signIn);
-  const wasSignedOut = useAccount((state) => state.wasSignedOut);
+  const ending = useAccount((state) => state.ending);
   const [passphrase, setPassphrase] = useState('');
   const [isBusy, setBusy] = useState(false);
-  const [failure, setFailure] = useState<'welcome.refused' | 'common.unreachable' | null>(null);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const [askCount, setAskCount] = useState(0);
 
   useEffect(() => {
     refreshServerConfig().catch(() => setFailure('common.unreachable'));
-  }, []);
+  }, [askCount]);
 
-  function signInWith(getTokens: () => Promise<Tokens>): void {
-    setBusy(true);
-    setFailure(null);
-    refreshServerConfig()
-      .then(getTokens)
-      .then(startSession)
-      .catch((error: unknown) =>
-        setFailure(error instanceof ApiError ? 'welcome.refused' : 'common.unreachable'),
-      )
-      .finally(() => setBusy(false));
-  }
-
-  const problem = failure ?? (wasSignedOut ? 'welcome.signedOut' : null);
   return {
     method,
     passphrase,
     isBusy,
-    problem: problem && t(problem),
+    failure,
+    ending,
     setPassphrase,
-    signInLocally: () =>
-      signInWith(() =>
-        request('POST', '/auth/local', {
-          body: { name: LOCAL_ACCOUNT_NAME, passphrase: passphrase || undefined },
-        }),
-      ),
+    askServer: () => {
+      setFailure(null);
+      setAskCount(askCount + 1);
+    },
+    signInLocally: () => {
+      setBusy(true);
+      setFailure(null);
+      openLocalAccount(passphrase)
+        .catch((error: unknown) =>
+          setFailure(error instanceof ApiError ? 'welcome.refused' : 'common.unreachable'),
+        )
+        .finally(() => setBusy(false));
+    },
   };
 }

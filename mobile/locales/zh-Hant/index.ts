@@ -1,4 +1,5 @@
 import about from './about.json';
+import account from './account.json';
 import calendar from './calendar.json';
 import camera from './camera.json';
 import chat from './chat.json';
@@ -20,6 +21,7 @@ import welcome from './welcome.json';
 
 export const translation = {
   about,
+  account,
   calendar,
   camera,
   chat,
