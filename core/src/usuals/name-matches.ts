@@ -33,9 +33,20 @@ const SPELLED_AMPERSAND = new Set(['and', 'n', 'y', 'et']);
 const HIRAGANA_TO_KATAKANA = 0x60;
 const SHORTEST_TYPO = { spaced: 5, unspaced: 3 };
 const TWO_TYPOS_FROM = 12;
+const MOST_REMEMBERED_WORDS = 10_000;
+
+const wordKeys = new Map<string, string>();
+
+/** Every name's words are keyed for every message, and most of them recur. */
+function wordKey(word: string): string {
+  if (wordKeys.size >= MOST_REMEMBERED_WORDS) wordKeys.clear();
+  const key = wordKeys.get(word) ?? looseNameKey(word);
+  wordKeys.set(word, key);
+  return key;
+}
 
 function keyOf(piece: string): string {
-  if (!UNSPACED.test(piece)) return looseNameKey(piece);
+  if (!UNSPACED.test(piece)) return wordKey(piece);
   return /[ぁ-ゖ]/.test(piece) ? String.fromCharCode(piece.charCodeAt(0) + HIRAGANA_TO_KATAKANA) : piece;
 }
 

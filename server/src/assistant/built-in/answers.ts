@@ -53,7 +53,8 @@ function pickAmong(names: readonly string[], message: Message, turn: Turn): Choi
     : ordinals.findIndex((cues) => cues.test(message.key));
   const isOnlyOne = names.length === 1 && picking.test(message.key);
   const index = ordinal >= 0 ? ordinal : (numbersIn(rest).at(-1) ?? (isOnlyOne ? 1 : 0)) - 1;
-  return index in names && tokensOf(rest, 'measure').length === 0 ? { index, times: 1 } : null;
+  const times = ordinal >= 0 ? countOf(numbersIn(rest)) : 1;
+  return index in names && tokensOf(rest, 'measure').length === 0 ? { index, times } : null;
 }
 
 function partsOf({ meals, revision }: Reading): MealPart[] {

@@ -99,9 +99,12 @@ function fixComesFirst(clauses: CuedClause[], bare: Message): boolean {
   return fixAt < Infinity && (!hasWordsBefore || isApology);
 }
 
+/** Empty for a message that plainly tells of eating something, with no cue to a correction. */
 export function readInstructions(message: Message, turn: Turn): Instruction[] {
   const clauses = clausesOf(message, TALK_WORDS[message.language].correction);
   if (/^[+&]/.test(message.key)) clauses[0]?.cues.add('also');
+  const isCued = clauses.some(({ cues }) => cues.has('more') || TAKEN_OUT.some((cue) => cues.has(cue)));
+  if (!isCued && saysAte(message) && tokensOf(message, 'word').length > 1) return [];
   const groups = grouped(clauses);
   const bare = without(
     message,

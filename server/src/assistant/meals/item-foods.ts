@@ -19,11 +19,14 @@ export function listedFoodOf(item: MealItem, context: ItemContext): CatalogueFoo
 /** How near a named food is to an item: "the rice" is the brown rice, and oat milk is akin to milk. */
 export type Likeness = 'same' | 'akin' | 'inside' | null;
 
-function likeness(item: MealItem, mention: FoodMention, context: ItemContext): Likeness {
-  const source = findSource(mention, context);
-  if (source && source.food.id === item.foodId) return 'same';
+function likeness(
+  item: MealItem,
+  mention: FoodMention,
+  named: CatalogueFood | undefined,
+  context: ItemContext,
+): Likeness {
   if (mention.said && spacedKey(item.name).includes(spacedKey(mention.said))) return 'same';
-  const [dish, named] = [listedFoodOf(item, context), source?.listed];
+  const dish = listedFoodOf(item, context);
   if (!dish || !named) return null;
   if (baseKeyOf(dish) === baseKeyOf(named)) return 'akin';
   // "The coffee" is the flat white, since its key names the group that the flat white is in.
@@ -40,10 +43,10 @@ export function nearestItem(
   mention: FoodMention,
   context: ItemContext,
 ): { index: number; likeness: Likeness } {
-  const foodId = findSource(mention, context)?.food.id;
-  const exact = items.findLastIndex((item) => item.foodId === foodId);
+  const source = findSource(mention, context);
+  const exact = items.findLastIndex((item) => item.foodId === source?.food.id);
   if (exact >= 0) return { index: exact, likeness: 'same' };
-  const all = items.map((item) => likeness(item, mention, context));
+  const all = items.map((item) => likeness(item, mention, source?.listed, context));
   const best = (['same', 'akin', 'inside'] as const).find((kind) => all.includes(kind)) ?? null;
   return { index: best ? all.lastIndexOf(best) : -1, likeness: best };
 }
