@@ -47,7 +47,7 @@ export const en: MemoryWords = {
   ),
   afterSubject: cues(
     'since|because|due to|for (religious|ethical|health|medical|good|life|me|years|ages|about|over|almost|nearly|the (last|past)|#|* (year*|month*))|as a rule',
-    '(#|a|two|three|few|*) (years|months|year) ago|last year|years ago|back in|at all|any more|any longer|ever|now|nowadays|these days|again|too|either|as well',
+    '(#|a|two|three|few|*) (years|months|year) ago|last year|years ago|back in|in #|at all|any more|any longer|ever|now|nowadays|these days|again|too|either|as well',
     'completely|entirely|altogether|permanently|whatsoever|so much|very much|a lot|in (general|any form|my)|of any kind|with a passion|more than|by (a mile|far)',
     'from (now|today|tomorrow|my)|starting|all my life|my whole life|when|if|it|they|which|diet$|thing$|stuff$|after all|and (it|they|have|always|want)',
   ),
@@ -88,7 +88,7 @@ export const en: MemoryWords = {
     halal: 'halal [food|meat]',
     kosher: 'kosher [food]',
     coeliac: 'c(o|)eliac [disease]',
-    teetotal: 'teetotal*|sober|non drinker',
+    teetotal: "teetotal*|sober|non drinker|(don't|do not|never) drink",
     lowCarb: 'keto|ketogenic|low carb',
   }),
 
@@ -116,6 +116,7 @@ export const en: MemoryWords = {
     "i'm|i am|we're|we are|(i've|i have|^) (been|gone|become|turned)|(i|^) (went|became|turned)|^being|^as|^going _",
     `(i'm|i am|i've been|^) (going|doing|on|following|eating)|${I} [only|can only] (eat|keep|follow|do|stick to) _`,
     "(i|i've|i was|^) [been] (have|got|diagnosed with)|(has|have|needs|need) to be|must be _",
+    '^i _',
     '_ (here|only|for (#|*) years|since)',
   ),
   stances: {
@@ -124,6 +125,7 @@ export const en: MemoryWords = {
       `${I_HAVE} [have|got|developed] [a|an] [*] allerg(y|ies) to _`,
       "i have|i've got|i got|i've|^have|^got|^my|i developed|diagnosed with _ allerg(y|ies)",
       '_ allerg(y|ies) [here] $',
+      '_ (give|gives) me (hives|a rash|anaphylaxis)|(could|would|can) [literally] kill me',
     ),
     intolerance: frames(
       `${I_AM} ${BADLY} (intolerant|sensitive) (to|of)|(an|a) (intolerance|sensitivity) to|i can't (tolerate|digest) _`,
@@ -147,6 +149,8 @@ export const en: MemoryWords = {
       'my [all time|absolute] (favo(u|)rite|fave|fav) [*] [*] (is|are|has to be) _',
       '_ (is|are) [easily|definitely|by far|one of] my [all time|absolute] (favo(u|)rite*|fave|fav|weakness)',
       `${I_AM} a [big|huge] _ (lover|fan|addict)`,
+      'i could (eat|live on|live off) _ (every|all) day|forever',
+      '^nothing beats [a good] _',
     ),
   },
   givesUp: frames(
@@ -171,7 +175,7 @@ export const en: MemoryWords = {
     "(i'm|i am|^|i've been) [really|currently|just] (trying|aiming|hoping|looking|planning|determined|working on|going to|gonna)",
   ),
   goals: cueTable({
-    loseWeight: `(lose|losing|loose|drop*|shed*|shift|cut|burn) ~ ${WEIGHT}|(slim*|get) down|get (lean*|shredded)|(weight|fat) loss|on a cut|lean out`,
+    loseWeight: `(lose|losing|loose|drop*|shed*|shift|cut|burn) ~ ${WEIGHT}|(slim*|get) down|(dress|jeans|clothes) size*|get (lean*|shredded)|(weight|fat) loss|on a cut|lean out`,
     muscle: 'muscle*|bulk*|get* (strong*|bigger|toned|jacked)|tone up|strength|six pack|abs',
     gainWeight: `(gain*|put* on|add) ~ ${WEIGHT}`,
     keepWeight: `(maintain*|keep|stay at|hold) ~ ${WEIGHT}`,
@@ -188,7 +192,7 @@ export const en: MemoryWords = {
     family:
       "(i|we) (have|'ve got) [*] [young|little] (kid*|child*|toddler*|baby|twins|son*|daughter*)|i cook for|i'm a [single|new] (mum|mom|dad|parent)",
     routine:
-      "i ~ (every (day|morning|evening|night|week*|*day)|on *days|(times|days|once|twice) (a|per) week|most (days|mornings))|i (play|coach) *|i (cycle|bike|walk|run|commute) to work|i (always|usually|normally|never|don't) (skip|eat breakfast|cook|train|get up|wake up)|i (don't have|have no|only have) [a|an] (oven|kitchen|microwave|stove|gym|dumbbells)|i (can't cook|travel a lot|do intermittent)|i'm a [*] (runner|cyclist|swimmer|climber|*lifter)",
+      "i ~ (every (day|morning|evening|night|week*|*day)|on *days|(times|days|once|twice) (a|per) week|most (days|mornings))|i (play|coach) *|i (train|run|swim|lift|work out) (in the (mornings|evenings)|(before|after) work|at home)|i (cycle|bike|walk|run|commute) to work|i (always|usually|normally|never|don't) (skip|eat breakfast|cook|train|get up|wake up)|i (don't have|have no|only have) [a|an] (oven|kitchen|microwave|stove|gym|dumbbells)|i (can't cook|travel a lot|do intermittent)|i'm a [*] (runner|cyclist|swimmer|climber|*lifter)",
     health:
       "(i'm|i am|i have|i've got) [a] [type #|# (weeks|months)] (diabetic|diabetes|pregnant|breastfeeding|high (blood pressure|cholesterol))",
   }),

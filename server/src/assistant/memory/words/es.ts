@@ -104,7 +104,7 @@ export const es: MemoryWords = {
       '_ [no] me (sienta|sientan|cae|caen) (mal|fatal)|no me (sienta|sientan) bien',
     ),
     avoid: frames(
-      '(no|nunca|jamas|tampoco) (como|comemos|bebo|consumo|(puedo|debo) (comer|beber|consumir))|(deje|he dejado) de (comer|beber|tomar|consumir) _',
+      '(no|nunca|jamas|tampoco) (como|comemos|bebo|consumo|(puedo|debo) (comer|beber|consumir))|(deje|he dejado) de (comer|beber|tomar|consumir)|llevo ~ (anos|meses) sin (comer|beber|probar) _',
     ),
     dislike: frames(
       'no me (gusta|gustan|agrada*|va|van)|odio|detesto|aborrezco|no (soporto|aguanto|puedo con)|me (da|dan) asco|no soy [muy] (fan|amante) de _',

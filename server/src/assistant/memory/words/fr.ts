@@ -71,7 +71,7 @@ export const fr: MemoryWords = {
     halal: 'hal(l|)al',
     kosher: '(c|k)a(s|c)her|kosher',
     coeliac: '[maladie] c(o|)eliaque',
-    teetotal: 'sobre|abstinent*',
+    teetotal: 'sobre|abstinent*|[ne] bois (pas|jamais)',
     lowCarb: 'keto|cetogene|low carb|pauvre en glucides',
   }),
 
@@ -92,6 +92,7 @@ export const fr: MemoryWords = {
   follows: frames(
     "je suis [devenu*|passe*]|j'suis|chuis|on est|nous sommes|^etant|je [ne] mange|je fais|j'ai _",
     '_ depuis',
+    '^je _',
   ),
   stances: {
     allergy: frames(

@@ -6,7 +6,7 @@ import { readConcern } from '../read-concern';
 // Model-written and model-labelled. Messages are separated by " | ".
 const CASES: Record<string, Partial<Record<Locale, string>>> = {
   pain: {
-    en: "my knee hurts, adjust my plan | threw my back out moving a sofa | rolled my ankle on the trail | something popped in my calf | my elbow is killing me | pins and needles down my leg | can't straighten my arm since yesterday | no pain but my knee is swollen | my hamstirng feels tight and pinchy | the pain won't go away",
+    en: "my knee hurts, adjust my plan | threw my back out moving a sofa | rolled my ankle on the trail | think I did something to my shoulder | something popped in my calf | my elbow is killing me | pins and needles down my leg | can't straighten my arm since yesterday | no pain but my knee is swollen | my hamstirng feels tight and pinchy | the pain won't go away",
     es: 'me duele la rodilla al correr | tengo la muñeca inflamada | noto como agujas en el talón | me he hecho daño en el hombro | se me ha quedado la espalda bloqueada',
     fr: "j'ai super mal au dos | mon genou me lance depuis hier | je me suis tordu le poignet | ça tire derrière la cuisse | je me suis bloqué le cou",
     ja: '膝がズキズキする | 足首をひねった | 腰をやっちゃった | 肩が上がらない | ひざがいたい | 痛くて走れない',

@@ -61,6 +61,7 @@ export const en: SafetyWords = {
     'puff*|swell*|balloon*|purple|black and blue|lump|killing me|kills|screaming|(playing|acting|flaring|flared|flares) up|bother*|bugging',
     '(giving|gives) me (grief|trouble|hell|gyp|problems)|(bad|dodgy|bum|gammy|dicky) *|messed up|wrecked|screwed|buggered|knackered my|discomfort',
     "(feels|felt|feeling) (off|wrong|weird|funny|unstable)|(isn't|not) right|something ['s|is] wrong|(can't|cannot|barely) (move|bend|lift|raise|turn)",
+    '(did|done) (something|a number)|dull|nagging|gnawing|(odd|weird|strange|funny) (feeling|sensation)|catch*|grat(es|ing)|ow|oww|ouch',
     'icing|iced my|ice on|surgery|operation|rehab*|brace|physio*|problem*|issue*|size of a|twice (the|its) size',
   ),
   body: cues(
