@@ -212,4 +212,40 @@ const STATE_SCENES: Scene[] = [
   },
 ];
 
-export const SCENES = [...ROUTE_SCENES, ...STATE_SCENES];
+/** Opens a row's action sheet and, where given, one of its actions. */
+function actionScene(
+  name: string,
+  path: string,
+  row: string,
+  action?: (words: Stage['words']) => string,
+): Scene {
+  const act = async (stage: Stage): Promise<void> => {
+    await openSheet(stage, row);
+    if (action) await openSheet(stage, action(stage.words));
+  };
+  return { name, path, rows: livedIn, act };
+}
+
+const APPLE_CONFIG = { signIn: { method: 'apple' }, billing: { store: 'none' }, hasModel: false };
+
+const ACCOUNT_SCENES: Scene[] = [
+  actionScene('usuals-actions', '/usuals', 'morning oats,'),
+  actionScene('usuals-names', '/usuals', 'morning oats,', (words) => words.usuals.renameDetail),
+  actionScene('usuals-numbers', '/usuals', 'morning oats,', (words) => words.usuals.edit),
+  actionScene('memory-food', '/memory', 'almonds,'),
+  actionScene('memory-food-correct', '/memory', 'almonds,', (words) => words.foods.correct),
+  actionScene('memory-food-merge', '/memory', 'almonds,', (words) => words.foods.merge),
+  {
+    name: 'settings-delete',
+    path: '/settings',
+    act: (stage) => openSheet(stage, stage.words.account.delete),
+  },
+  {
+    name: 'sign-in-apple',
+    isSignedOut: true,
+    before: ({ page }) => page.route('**/config', (route) => route.fulfill({ json: APPLE_CONFIG })),
+    act: ({ page, words }) => button(page, words.account.apple).waitFor(),
+  },
+];
+
+export const SCENES = [...ROUTE_SCENES, ...STATE_SCENES, ...ACCOUNT_SCENES];
