@@ -6,7 +6,7 @@ import type { Intensity } from '../records/vocabulary';
 import type { Brief } from './brief';
 import { EXERCISES, specOf, type ExerciseKey, type ExerciseSpec } from './exercises';
 import { TRAINING_NAMES } from './names/training-names';
-import { lastEffort, nextLoad, type PastEffort } from './progression';
+import { lastEffort, nextLoad, nextReps, type PastEffort } from './progression';
 import { planIdFor, WEEK_LENGTH } from './schedule';
 import { NOT_STARTED } from './session-edits';
 import { WORKOUTS, type Demand, type Slot, type WorkoutKey } from './workouts';
@@ -53,7 +53,8 @@ function fill(slot: Slot, turn: number, { date, intensity }: Placement, brief: B
   const practised = slot.isMain ? choices.filter((key) => lastEffortAt(key, date, brief)) : [];
   const among = practised.length > 0 ? practised : choices;
   const key = among[turn % among.length]!;
-  const { sets, reps, minutes } = specOf(key);
+  const { sets, reps: firstReps, minutes, load } = specOf(key);
+  const reps = firstReps && !load ? nextReps(lastEffortAt(key, date, brief), date, firstReps) : firstReps;
   const hasExtraSet = slot.isMain && intensity === 'hard';
   return { key, reps, sets: sets && sets + (hasExtraSet ? 1 : 0), minutes: slot.minutes ?? minutes };
 }

@@ -12,6 +12,7 @@ const COST = {
   leftOut: 12,
   legsBeforeGame: 9,
   sameMusclesNextDay: 5,
+  recoveryAfterNothingHard: 3,
   thirdDayRunning: 1.5,
   nextToTraining: 1,
   tonedDown: 1,
@@ -47,6 +48,8 @@ function hardestAllowed(days: readonly DayLoad[], at: number): Intensity {
 
 function costOfDay(demand: Demand, days: readonly DayLoad[], at: number): number {
   let cost = days[at + 1]!.hasGame && demand.works.includes('legs') ? COST.legsBeforeGame : 0;
+  const followsEffort = days[at - 1]!.hasGame || days[at - 1]!.intensity === 'hard';
+  if (demand === WORKOUTS.mobility && !followsEffort) cost += COST.recoveryAfterNothingHard;
   for (const side of [-1, 1]) {
     const neighbour = days[at + side]!;
     if (neighbour.intensity === null) continue;

@@ -39,10 +39,20 @@ function wasCompleted({ plannedSets, plannedReps, plannedLoadKg, ...actual }: Ex
   );
 }
 
+function hasEarnedStep(last: PastEffort, date: string): boolean {
+  return wasCompleted(last.exercise) && daysBetween(last.date, date) <= FRESH_DAYS;
+}
+
 /** The load last done, and one step more when all of it was done, and lately. */
 export function nextLoad(last: PastEffort | null, date: string, stepKg: number): number | null {
   const loadKg = last?.exercise.actualLoadKg ?? last?.exercise.plannedLoadKg ?? null;
   if (!last || !loadKg) return loadKg;
-  const hasEarnedStep = wasCompleted(last.exercise) && daysBetween(last.date, date) <= FRESH_DAYS;
-  return hasEarnedStep ? Math.min(loadKg + stepKg, RANGES.loadKg.max) : loadKg;
+  return hasEarnedStep(last, date) ? Math.min(loadKg + stepKg, RANGES.loadKg.max) : loadKg;
+}
+
+/** Without a load to raise, progress is one more rep, up to twice what a first session asks for. */
+export function nextReps(last: PastEffort | null, date: string, firstReps: number): number {
+  const reps = last?.exercise.actualReps ?? last?.exercise.plannedReps;
+  if (!last || !reps) return firstReps;
+  return hasEarnedStep(last, date) && reps < 2 * firstReps ? reps + 1 : reps;
 }

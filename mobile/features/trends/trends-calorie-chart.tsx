@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/use-format';
 import { AXIS_WIDTH, useChartAxes } from './trends-chart-frame';
 
 export const CALORIE_CHART_HEIGHT = 150;
-// The room that the library leaves above its plot.
+// Room above the plot for the top label.
 const TOP = 10;
 const SECTIONS = 3;
 const BAR_SHARE = 0.62;
@@ -49,7 +49,10 @@ function Bars({ bars, width }: ChartProps): ReactNode {
       formatYLabel={(label) => format.number(Number(label))}
       barWidth={barWidth}
       spacing={slot - barWidth}
-      initialSpacing={(slot - barWidth) / 2}
+      // A browser applies `initialSpacing` twice, so the axis makes room for half a gap instead.
+      initialSpacing={0}
+      yAxisLabelWidth={AXIS_WIDTH + (slot - barWidth) / 2}
+      yAxisExtraHeight={TOP}
       barBorderTopLeftRadius={corner}
       barBorderTopRightRadius={corner}
     />

@@ -50,11 +50,6 @@ function WeightLine({ weights, width }: WeightProps & { width: number }): ReactN
       dataPointsColor={colors.proteinMark}
       dataPointsRadius={4}
       hideDataPoints={weights.length > MOST_DOTS}
-      areaChart
-      startFillColor={colors.proteinMark}
-      endFillColor={colors.proteinMark}
-      startOpacity={0.22}
-      endOpacity={0}
     />
   );
 }

@@ -88,6 +88,9 @@ function sessionFrom({ workout, exercises, ...when }: Proposed, brief: Brief): D
   if (exercises.some(({ reps, minutes }) => reps === null && minutes === null)) {
     throw new InvalidAnswer(`${when.date}: every exercise needs reps or minutes.`);
   }
+  const timed = exercises.reduce((sum, { sets, minutes }) => sum + (sets ?? 1) * (minutes ?? 0), 0);
+  if (timed > demandOf(source).minutes)
+    throw new InvalidAnswer(`${when.date}: longer than the workout's minutes.`);
   const chosen = exercises.map(({ key, sets, reps, minutes }) => ({
     key,
     sets: sets ?? undefined,

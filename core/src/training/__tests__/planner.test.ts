@@ -160,6 +160,12 @@ describe('the planner', () => {
     }
   });
 
+  it('adds a rep where there is no load', () => {
+    const pushUps = { id: '1', key: 'pushUp', name: 'Push-up', plannedReps: 8, actualReps: 11, done: true };
+    const sessions = plan({ notes: ['No gym'], sessions: [session('2027-01-05', { exercises: [pushUps] })] });
+    expect(lifts(sessions, 'pushUp')).toMatchObject([{ plannedReps: 12, plannedLoadKg: null }]);
+  });
+
   it('uses a saved template in place of its own workout', () => {
     const template = templateFrom(
       session(MONDAY, { exercises: [{ id: '1', name: 'Deadlift', plannedReps: 5, actualLoadKg: 80 }] }),
