@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { useStoreUpdates } from '@/features/paywall/use-billing';
+import { startPhoneDuties } from '@/duties/phone-duties';
 import { SignInWaiting } from '@/features/sign-in/sign-in-waiting';
 import { useBackgroundSync } from '@/hooks/use-background-sync';
 import { useAccount, type Account } from '@/stores/account';
@@ -17,6 +18,7 @@ export function SignedIn({ account }: { account: Account }): ReactNode {
   const hasRecent = useAccount((state) => state.account?.replica.hasRecent);
   const { onboarded, theme, locale } = usePreferences();
   useBackgroundSync(account);
+  useEffect(() => startPhoneDuties(account), [account]);
   useStoreUpdates();
 
   useEffect(() => {

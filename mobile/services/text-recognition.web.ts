@@ -1,13 +1,16 @@
 import type { RecognisedLine } from '@tracker/core/labels/text-rows';
 import type { Locale } from '@tracker/core/records/vocabulary';
 import { createStore, get, set } from 'idb-keyval';
-import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
+import { createWorker, OEM, PSM, type Line, type Worker } from 'tesseract.js';
 
 import { TESSERACT_FOLDER, TESSERACT_LANGUAGES, TESSERACT_SCRIPTS } from '@/constants/tesseract';
 
 import type { PageLayout } from './text-recognition';
 
 const MIN_LINE_CONFIDENCE = 30;
+
+// Ways to tell ink from paper. The local one copes with shadows, the global one with white print.
+const THRESHOLDS = { global: '0', local: '2' };
 
 // tesseract.js keeps the languages that it has loaded, but not its own code, which a scan offline needs too.
 const cache = createStore('food-training-tracker-tesseract', 'scripts');
@@ -45,6 +48,26 @@ function startWorker(workerPath: string, locale: Locale): Promise<Worker> {
   });
 }
 
+async function readLines(
+  worker: Worker,
+  uri: string,
+  layout: PageLayout,
+  threshold: string,
+): Promise<Line[]> {
+  await worker.setParameters({
+    tessedit_pageseg_mode: layout === 'table' ? PSM.SINGLE_BLOCK : PSM.SPARSE_TEXT,
+    thresholding_method: threshold,
+  });
+  const { data } = await worker.recognize(uri, { rotateAuto: true }, { blocks: true });
+  return (data.blocks ?? [])
+    .flatMap(({ paragraphs }) => paragraphs.flatMap(({ lines }) => lines))
+    .filter(({ confidence }) => confidence >= MIN_LINE_CONFIDENCE);
+}
+
+function sureness(lines: Line[]): number {
+  return lines.reduce((sum, { text, confidence }) => sum + text.length * confidence, 0);
+}
+
 /** Runs in the browser, from files that this app's own server holds. */
 export async function recogniseText(
   uri: string,
@@ -54,13 +77,13 @@ export async function recogniseText(
   const workerPath = URL.createObjectURL(await workerScript());
   const worker = await startWorker(workerPath, locale).finally(() => URL.revokeObjectURL(workerPath));
   try {
-    await worker.setParameters({ tessedit_pageseg_mode: layout === 'table' ? PSM.SINGLE_BLOCK : PSM.AUTO });
-    const { data } = await worker.recognize(uri, { rotateAuto: true }, { blocks: true });
+    const shaded = await readLines(worker, uri, layout, THRESHOLDS.local);
+    const even = await readLines(worker, uri, layout, THRESHOLDS.global);
     // Tesseract's lines are whole rows already, so they need no position.
-    return (data.blocks ?? [])
-      .flatMap(({ paragraphs }) => paragraphs.flatMap(({ lines }) => lines))
-      .filter(({ confidence }) => confidence >= MIN_LINE_CONFIDENCE)
-      .map(({ text }) => ({ text: text.trim(), place: null }));
+    return (sureness(even) > sureness(shaded) ? even : shaded).map(({ text }) => ({
+      text: text.trim(),
+      place: null,
+    }));
   } finally {
     await worker.terminate();
   }

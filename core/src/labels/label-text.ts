@@ -24,6 +24,8 @@ const REPAIRS: readonly (readonly [RegExp, string])[] = [
   [/(?<![a-z])o(?= ?g\b|[.,]\d)/g, '0'],
   [/(?<=\d[.,]?o*)o(?![a-fh-jl-z][a-z]|z)/g, '0'],
   [/(?<![a-z])[li|](?=\d*g\b)/g, '1'],
+  // A bracketed weight whose g became a 9: "(509)".
+  [/(?<=\(\d+)9(?=\))/g, 'g'],
   // Spaces inside a number: "8. 5 g", "1 240 kJ".
   [/(?<=\d[.,]) (?=\d{1,2}(?!\d))/g, ''],
   [/(?<=(?:^|[^\d.,])[1-3]) (?=\d{3} ?kj)/g, ''],

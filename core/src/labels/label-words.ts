@@ -1,4 +1,5 @@
 // Model-written. Case, accents and the form of Han characters do not matter here.
+// Some are what recognisers make of the printed word: 干 for 千, ば for ぱ.
 import type { Nutrient } from '../diary/nutrition';
 
 /** `calories` is an energy word that implies its unit. `other` rows only end the row before them. */
@@ -17,7 +18,7 @@ export const ROW_WORDS: Record<RowKind, string[]> = {
     'エネルギー',
     '能量',
   ],
-  proteinG: ['protein', 'eiweiß', 'たんぱく質', 'たん白質', 'タンパク質', '蛋白質', '단백질'],
+  proteinG: ['protein', 'eiweiß', 'ぱく質', 'ばく質', 'パク質', 'バク質', 'たん白質', '蛋白質', '단백질'],
   carbG: ['carb', 'glucides', 'kohlenhydrate', '炭水化物', '碳水化合物', '탄수화물'],
   fatG: ['fat', 'grasa', 'grasses', 'lipid', 'fett', '脂質', '脂肪', '지방'],
   other: [
@@ -49,8 +50,8 @@ export const ROW_WORDS: Record<RowKind, string[]> = {
 };
 
 export const UNIT_WORDS = {
-  kcal: ['kcal', 'cal', '千卡', '大卡', 'キロカロリー'],
-  kJ: ['kj', '千焦'],
+  kcal: ['kcal', 'cal', '千卡', '干卡', '大卡', 'キロカロリー'],
+  kJ: ['kj', '千焦', '干焦'],
   mg: ['mg', '毫克'],
   g: ['g', 'gr', 'grams', 'ml', '公克', '克', '毫升'],
 };

@@ -40,6 +40,8 @@ const SERVING = new RegExp(anyOf(SERVING_WORDS));
 const SERVING_WEIGHT = new RegExp(`${SERVING.source}[^\\n]{0,30}?(${NUMBER}) ?${GRAMS}`);
 const PACK_WEIGHT = new RegExp(`${anyOf(PACK_WORDS)}\\W*${NUMBER} ?${GRAMS}`, 'g');
 const PER_100 = new RegExp(`(?<![\\d.,])100 ?${GRAMS}`);
+// A 9 that can only be a g: on its own after a figure, or as a second decimal.
+const NINE_FOR_G = /(?<=\d |[.,]\d)9(?= |$)/g;
 const ONLY_FIGURES = /^\W*(\d|kcal|kj)/;
 
 // A gram of these cannot yield less. Carbohydrate can, as fibre or polyols.
@@ -82,11 +84,13 @@ function readEnergies(passages: readonly Passage[], text: string): number[] {
   return readings.find((values) => values.length > 0) ?? [];
 }
 
-/** A figure without its unit is left unread: "8g" is often recognised as "89" or "88". */
+/** A figure without its unit is left unread, since "89" may be 8 g or 89 g. */
 function readMacro(passages: readonly Passage[], macro: Macro): number[] {
   const readings = passages
     .filter(({ kind }) => kind === macro)
-    .map(({ text }) => valuesIn(figuresIn(text.split('\n')[0] ?? ''), 'g'));
+    .map(({ text }) => text.split('\n')[0] ?? '')
+    .map((row) => (/\bg\b|\dg/.test(row) ? row : row.replace(NINE_FOR_G, 'g')))
+    .map((row) => valuesIn(figuresIn(row), 'g'));
   return readings.find((values) => values.length > 0) ?? [];
 }
 

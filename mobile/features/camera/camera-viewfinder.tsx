@@ -19,6 +19,20 @@ const Frame = styled.View`
   background-color: ${({ theme }) => theme.colors.well};
 `;
 
+const RETRY_MS = 100;
+const MAX_RETRIES = 30;
+
+/** A browser reports its camera ready a moment before the first frame arrives. */
+async function firstFrame(camera: CameraView, retries = MAX_RETRIES): Promise<Picture> {
+  try {
+    return await camera.takePictureAsync();
+  } catch (error) {
+    if (retries === 0 || (error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY') throw error;
+    await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+    return firstFrame(camera, retries - 1);
+  }
+}
+
 interface CameraViewfinderProps {
   isBusy: boolean;
   onShutter: (take: () => Promise<Picture | null>) => void;
@@ -40,7 +54,7 @@ export function CameraViewfinder({ isBusy, onShutter }: CameraViewfinderProps): 
   function take(): Promise<Picture | null> {
     if (!camera.current) return Promise.resolve(null);
     setState('taking');
-    return camera.current.takePictureAsync().finally(() => setState('ready'));
+    return firstFrame(camera.current).finally(() => setState('ready'));
   }
 
   if (permission?.granted === false) return <PermissionNotice text={t('camera.denied')} />;

@@ -34,6 +34,8 @@ const LABELS = [
   ['Taiwanese', '營養標示|每一份量 30 公克|本包裝含 2 份|每份 每100公克|熱量 150 大卡 500 大卡|蛋白質 3 公克 10 公克|脂肪 7.5 公克 25 公克|飽和脂肪 3 公克 10 公克|碳水化合物 18 公克 60 公克', ['serving', 30, 150, 3, 18, 7.5]],
   ['letters for digits', 'Calories 2OO|Total Fat Og|Total Carbohydrate 5Og|Protein lg', ['serving', null, 200, 1, 50, 0]],
   ['a unit read as a digit', 'Calories 200|Total Fat 89 10%|Saturated Fat 1g|Protein 3g', ['serving', null, 200, 3, null, null]],
+  ['a g read as a 9, where it can be nothing else', 'Serving size 1 cup (509)|Calories 250|Fat 21.6 9|Protein 8,29', ['serving', 50, 250, 8.2, null, 21.6]],
+  ['look-alike characters', '每 100 克|能 量 1240 干 焦|た ん ば ぱく 質 3.1g', ['100g', null, 296, 3.1, null, null]],
   ['a lost decimal mark', 'per 100 g|Energy 120 kcal|Fat 35 g|Protein 4 g', ['100g', null, 120, 4, null, null]],
   ['a lost column', 'per 100g per portion|Energy 400kcal|Fat 10g 3g|Carbohydrate 70g|Protein 8g 2.4g', ['serving', null, null, 2.4, null, 3]],
   ['a receipt', 'Corner shop|Milk 1.20|Total 14.50', null],

@@ -1,0 +1,2 @@
+/** A browser has no widget, reminders or health platform. */
+export function startPhoneDuties(): void {}
