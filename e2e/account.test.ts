@@ -11,7 +11,7 @@ import {
   spendMessages,
   storedRows,
 } from './support/account';
-import { button, field } from './support/actions';
+import { button, field, openTab } from './support/actions';
 import { setUpApp } from './support/app';
 import { mealRow } from './support/rows';
 
@@ -87,6 +87,20 @@ it('asks before signing out with unsent work, and sends it once it can', async (
   expect(await storedRows(await app.server().signIn('leaver'), 'mealEntry')).toMatchObject([
     { name: 'Toast' },
   ]);
+});
+
+it('clears the device, queued messages included, when the user signs out anyway', async () => {
+  const { page } = await app.open();
+  await settle(page);
+  await cutOffApi(page);
+  await queueMessage(page, 'a banana');
+  await openTab(page, 'Today');
+  await button(page, 'Settings').click();
+  await button(page, /^Sign out/).click();
+  await button(page, 'Sign out anyway').click();
+  await page.getByText('Say what you ate. No searching').waitFor();
+  await expect.poll(() => deviceKeys(page)).toEqual([]);
+  expect(new URL(page.url()).pathname).toBe('/');
 });
 
 it('deletes the account from the server, this device and another that was offline', async () => {

@@ -7,6 +7,7 @@ import { PAGE_ROUTES, TAB_ROUTES } from '../../mobile/app/routes';
 import type { translation } from '../../mobile/locales/en';
 import { button, field } from '../support/actions';
 import { madeUpHistory } from '../support/history';
+import { choosePhoto, photograph, ruledTable } from '../support/pictures';
 import { daysAgo, mealRow } from '../support/rows';
 
 export interface Stage {
@@ -42,7 +43,9 @@ const SAYINGS: Record<Locale, Record<'meal' | 'avoid', string>> = {
   'zh-Hant': { meal: '蛋餅和一杯豆漿', avoid: '我對花生過敏' },
 };
 
-export function livedIn(): object[] {
+const SESSION_ID = 'legs';
+
+function livedIn(): object[] {
   return [
     ...madeUpHistory(40),
     {
@@ -54,7 +57,19 @@ export function livedIn(): object[] {
       isGame: true,
       startTime: '19:00',
     },
-    { table: 'memoryItem', id: 'dairy', kind: 'restriction', text: 'Avoids shellfish' },
+    {
+      table: 'session',
+      id: SESSION_ID,
+      name: 'Legs and core',
+      date: daysAgo(0),
+      status: 'in_progress',
+      exercises: [
+        { id: 'squat', name: 'Back squat', plannedSets: 3, plannedReps: 8, plannedLoadKg: 60, done: true },
+        { id: 'lunge', name: 'Walking lunge', plannedSets: 3, plannedReps: 12 },
+        { id: 'row', name: 'Rowing machine', plannedMinutes: 10 },
+      ],
+    },
+    { table: 'memoryItem', id: 'shellfish', kind: 'restriction', text: 'Avoids shellfish' },
     { table: 'memoryItem', id: 'goal', kind: 'goal', text: 'Wants to run a half marathon in May' },
   ];
 }
@@ -95,7 +110,7 @@ const proposeMeal = (stage: Stage): Promise<unknown> => tell(stage, SAYINGS[stag
 const ROUTE_SCENES = Object.entries({ ...TAB_ROUTES, ...PAGE_ROUTES }).flatMap(
   ([route, { path }]): Scene[] => {
     const name = route.replace(/\B[A-Z]/g, '-$&').toLowerCase();
-    const url = `/${path.replace(/\/:\w+\?/g, '')}`;
+    const url = `/${path.replace(/\/:\w+\?/g, '').replace(':id', SESSION_ID)}`;
     return [
       { name: `${name}-empty`, path: url },
       { name, path: url, rows: livedIn, before: planAndTalk, permissions: ['camera'] },
@@ -200,16 +215,8 @@ const STATE_SCENES: Scene[] = [
       await button(page, words.common.close).click();
     },
   },
-  {
-    name: 'settings-targets',
-    path: '/settings',
-    act: (stage) => openSheet(stage, stage.words.settings.targets),
-  },
-  {
-    name: 'settings-language',
-    path: '/settings',
-    act: (stage) => openSheet(stage, stage.words.settings.language),
-  },
+  sheetScene('settings-targets', '/settings', (words) => words.settings.targets),
+  sheetScene('settings-language', '/settings', (words) => words.settings.language),
 ];
 
 /** Opens a row's action sheet and, where given, one of its actions. */
@@ -229,17 +236,13 @@ function actionScene(
 const APPLE_CONFIG = { signIn: { method: 'apple' }, billing: { store: 'none' }, hasModel: false };
 
 const ACCOUNT_SCENES: Scene[] = [
-  actionScene('usuals-actions', '/usuals', 'morning oats,'),
-  actionScene('usuals-names', '/usuals', 'morning oats,', (words) => words.usuals.renameDetail),
-  actionScene('usuals-numbers', '/usuals', 'morning oats,', (words) => words.usuals.edit),
+  actionScene('usuals-actions', '/usuals', 'morning oats, porridge'),
+  actionScene('usuals-names', '/usuals', 'morning oats, porridge', (words) => words.usuals.renameDetail),
+  actionScene('usuals-numbers', '/usuals', 'morning oats, porridge', (words) => words.usuals.edit),
   actionScene('memory-food', '/memory', 'almonds,'),
   actionScene('memory-food-correct', '/memory', 'almonds,', (words) => words.foods.correct),
   actionScene('memory-food-merge', '/memory', 'almonds,', (words) => words.foods.merge),
-  {
-    name: 'settings-delete',
-    path: '/settings',
-    act: (stage) => openSheet(stage, stage.words.account.delete),
-  },
+  sheetScene('settings-delete', '/settings', (words) => words.account.delete),
   {
     name: 'sign-in-apple',
     isSignedOut: true,
@@ -248,4 +251,40 @@ const ACCOUNT_SCENES: Scene[] = [
   },
 ];
 
-export const SCENES = [...ROUTE_SCENES, ...STATE_SCENES, ...ACCOUNT_SCENES];
+function sheetScene(name: string, path: string, opener: (words: Stage['words']) => string): Scene {
+  return { name, path, rows: livedIn, act: (stage) => openSheet(stage, opener(stage.words)) };
+}
+
+const TRAINING_AND_CAMERA_SCENES: Scene[] = [
+  sheetScene('plan-commitment', '/week', (words) => words.plan.addCommitment),
+  sheetScene('session-template', `/session/${SESSION_ID}`, (words) => words.session.saveTemplate),
+  sheetScene('trends-weight', '/trends', (words) => words.trends.addWeight),
+  {
+    name: 'trends-90-days',
+    path: '/trends',
+    rows: livedIn,
+    act: async ({ page, words }) => {
+      await page.getByRole('radio', { name: '90' }).click();
+      await page.getByRole('heading', { name: words.trends.adherence }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'settings-end',
+    path: '/settings',
+    act: ({ page, words }) => page.getByText(words.settings.notMedical).scrollIntoViewIfNeeded(),
+  },
+  { name: 'camera-label', path: '/camera/label', permissions: ['camera'] },
+  { name: 'camera-denied', path: '/camera/menu' },
+  {
+    name: 'camera-label-check',
+    path: '/camera/label',
+    permissions: ['camera'],
+    act: async ({ page, words }) => {
+      const label = ruledTable('Calories|200', 'Total Fat 7g', 'Total Carbohydrate 30g', 'Protein 4g');
+      await choosePhoto(page, await photograph(page.context().browser()!, label), words.camera.choose);
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+];
+
+export const SCENES = [...ROUTE_SCENES, ...STATE_SCENES, ...ACCOUNT_SCENES, ...TRAINING_AND_CAMERA_SCENES];

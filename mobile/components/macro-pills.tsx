@@ -1,4 +1,4 @@
-import { MACROS } from '@tracker/core/diary/nutrition';
+import { MACROS, type Macro } from '@tracker/core/diary/nutrition';
 import type { Nutrition } from '@tracker/core/records/meals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +9,21 @@ import { useFormat } from '@/hooks/use-format';
 import { Row } from './layout';
 import { Pill } from './pill';
 
-export function MacroPills({ nutrition }: { nutrition: Nutrition }): ReactNode {
+/** "Protein 25 g". A control that holds the pills needs the same words in its label. */
+export function useMacroText(nutrition: Nutrition): (macro: Macro) => string {
   const { t } = useTranslation();
   const format = useFormat();
+  return (macro) => `${t(`common.nutrient.${macro}`)} ${format.grams(nutrition[macro])}`;
+}
+
+export function MacroPills({ nutrition }: { nutrition: Nutrition }): ReactNode {
+  const textOf = useMacroText(nutrition);
   return (
     <Row $gap={4} $wrap>
       {MACROS.map((macro) => (
         <Pill
           key={macro}
-          text={`${t(`common.nutrient.${macro}`)} ${format.grams(nutrition[macro])}`}
+          text={textOf(macro)}
           surface={MACRO_COLORS[macro].wash}
           ink={MACRO_COLORS[macro].ink}
         />

@@ -20,12 +20,12 @@ const AppleButton = styled(Tap)`
   align-items: center;
   gap: 8px;
   min-height: ${SIZE.control}px;
-  padding: 8px 16px;
+  padding: 8px 12px;
   border-radius: ${RADIUS.card}px;
 `;
 
 // Apple asks for the system's font on its button.
-const TITLE = { fontSize: 19, fontWeight: '500', flexShrink: 1 } as const;
+const TITLE = { fontSize: 17, fontWeight: '500', flexShrink: 1 } as const;
 
 /** Sent as the local account, if one is open, so that its history becomes the Apple id's. */
 async function signInWith(body: AppleProof): Promise<void> {

@@ -1,3 +1,4 @@
+import { MACROS } from '@tracker/core/diary/nutrition';
 import type { UsualMeal } from '@tracker/core/records/rows';
 import type { UsualUse } from '@tracker/core/usuals/use-count';
 import type { ReactNode } from 'react';
@@ -6,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Copy } from '@/components/copy';
 import { Panel, Row, Rule, Stack } from '@/components/layout';
-import { MacroPills } from '@/components/macro-pills';
+import { MacroPills, useMacroText } from '@/components/macro-pills';
 import { Pill } from '@/components/pill';
 import { Tap } from '@/components/tap';
 import { useFormat } from '@/hooks/use-format';
@@ -24,6 +25,7 @@ export function UsualsCard({ usual, use, onOpen }: UsualsCardProps): ReactNode {
   const { t } = useTranslation();
   const kcal = useFormat().kcal(usual.kcal);
   const note = useUsualNote(use);
+  const macros = MACROS.map(useMacroText(usual));
   const { name, aliases, items } = usual;
   const lines = [
     items.length > 1 && items.map((item) => item.name).join(', '),
@@ -31,7 +33,12 @@ export function UsualsCard({ usual, use, onOpen }: UsualsCardProps): ReactNode {
   ].filter((line) => line !== false);
   return (
     <Panel $pad={4} $gap={0}>
-      <Tap label={`${name}, ${kcal}`} heldSurface="well" style={{ gap: 10, padding: 12 }} onPress={onOpen}>
+      <Tap
+        label={[name, ...lines, kcal, ...macros].join(', ')}
+        heldSurface="well"
+        style={{ gap: 10, padding: 12 }}
+        onPress={onOpen}
+      >
         <Row $top>
           <Stack $gap={2} $grow>
             <Copy kind="strong" numberOfLines={2}>
