@@ -147,7 +147,7 @@ describe('the composer', () => {
   it('keeps the field, Send and Confirm in reach above a small phone’s keyboard', async () => {
     const { page } = await app.open({ viewport: SMALL_PHONE });
     await say(page, 'two eggs, toast and a latte');
-    await field(page, 'Message').focus();
+    await field(page, 'Message').fill('and a');
     await page.setViewportSize({ width: SMALL_PHONE.width, height: 310 });
     for (const control of [field(page, 'Message'), button(page, 'Send'), button(page, 'Confirm')]) {
       await expect

@@ -114,4 +114,5 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// The plugins only change the native projects, and would warn about Xcode during a browser build.
+export default process.env.BROWSER_BUILD ? { ...config, plugins: [] } : config;

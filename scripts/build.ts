@@ -74,6 +74,7 @@ async function exportWeb(outdir: string): Promise<void> {
     ...process.env,
     ...EXPO_ENVIRONMENT,
     CI: '1',
+    BROWSER_BUILD: '1',
     EXPO_NO_DOTENV: '1',
     EXPO_PUBLIC_API_URL: undefined,
   };

@@ -1,5 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+// Loaded here, so that compiling every screen does not count against the test's time.
+import '@/app/later-screens';
 import { Root } from '@/app/root';
 import { rowsOf } from '@/stores/records';
 

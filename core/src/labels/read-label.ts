@@ -1,5 +1,5 @@
 import { median } from '../diary/median';
-import { MACROS, NUTRIENTS, rangeOf, type Macro, type Nutrient } from '../diary/nutrition';
+import { macroMismatch, MACROS, NUTRIENTS, rangeOf, type Macro, type Nutrient } from '../diary/nutrition';
 import type { FoodDraft } from '../records/meals';
 import { KJ_PER_KCAL } from '../text/numbers';
 import {
@@ -76,7 +76,7 @@ function readEnergies(passages: readonly Passage[], text: string): number[] {
   const named = [...figuresOf('kcal'), ...figuresOf('calories')];
   const readings = [
     ...named.map((figures) => valuesIn(figures, 'kcal')),
-    ...named.map((figures) => valuesIn(figures, 'kJ').map((kJ) => kJ / KJ_PER_KCAL)),
+    ...named.map((figures) => valuesIn(figures, 'kJ').map((kJ) => Math.round(kJ / KJ_PER_KCAL))),
     ...figuresOf('calories').map((figures) => valuesIn(figures, null)),
     // Korean labels print the energy in their heading, without a name.
     ...text.split('\n').map((row) => valuesIn(figuresIn(row), 'kcal')),
@@ -127,6 +127,15 @@ function isPossible(nutrient: Nutrient, value: number, grams: number | null, kca
   );
 }
 
+/** Blanks the one whole number among decimals when the label adds up only with a tenth of it. */
+function withoutLostDecimal(values: Label['values']): Label['values'] {
+  const [whole, ...others] = MACROS.filter((macro) => Number.isInteger(values[macro]));
+  if (!whole || others.length > 0 || values.kcal === null) return values;
+  const read = { ...values, kcal: values.kcal };
+  const isLost = macroMismatch(read) && !macroMismatch({ ...read, [whole]: (read[whole] ?? 0) / 10 });
+  return isLost ? { ...values, [whole]: null } : values;
+}
+
 /** Reads a nutrition label's rows, or returns null when they hold no value. */
 export function readLabel(rows: readonly string[]): Label | null {
   const printed = rows.map((row) => row.replace(/\s+/g, ' ').trim()).filter(Boolean);
@@ -152,5 +161,7 @@ export function readLabel(rows: readonly string[]): Label | null {
     carbG: macroValue('carbG'),
     fatG: macroValue('fatG'),
   };
-  return NUTRIENTS.some((nutrient) => values[nutrient] !== null) ? { ...column, values } : null;
+  return NUTRIENTS.some((nutrient) => values[nutrient] !== null)
+    ? { ...column, values: withoutLostDecimal(values) }
+    : null;
 }

@@ -10,7 +10,7 @@ function read(printed: string) {
   const label = readLabel(printed.split('|'));
   if (!label) return null;
   const { kcal, proteinG, carbG, fatG } = label.values;
-  return [label.basis, label.servingGrams, kcal && Math.round(kcal), proteinG, carbG, fatG];
+  return [label.basis, label.servingGrams, kcal, proteinG, carbG, fatG];
 }
 
 // Model-written, after each region's layout.
@@ -37,6 +37,7 @@ const LABELS = [
   ['a g read as a 9, where it can be nothing else', 'Serving size 1 cup (509)|Calories 250|Fat 21.6 9|Protein 8,29', ['serving', 50, 250, 8.2, null, 21.6]],
   ['look-alike characters', '每 100 克|能 量 1240 干 焦|た ん ば ぱく 質 3.1g', ['100g', null, 296, 3.1, null, null]],
   ['a lost decimal mark', 'per 100 g|Energy 120 kcal|Fat 35 g|Protein 4 g', ['100g', null, 120, 4, null, null]],
+  ['a lost decimal mark that only the sum shows', '熱量 335 kcal|たんぱく質 31g|脂質 21.6g|炭水化物 32.2g', ['serving', null, 335, null, 32.2, 21.6]],
   ['a lost column', 'per 100g per portion|Energy 400kcal|Fat 10g 3g|Carbohydrate 70g|Protein 8g 2.4g', ['serving', null, null, 2.4, null, 3]],
   ['a receipt', 'Corner shop|Milk 1.20|Total 14.50', null],
   ['nothing', '', null],
