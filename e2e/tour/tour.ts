@@ -5,7 +5,7 @@ import type { Browser, Page, ViewportSize } from 'playwright-core';
 import type { Scheme } from '../../mobile/constants/theme';
 import { newDevice, openSignedIn } from '../support/browser';
 import { ONBOARDED } from '../support/rows';
-import type { Scene, Stage } from './scenes';
+import type { Scene, Stage } from './stage';
 
 const BROWSER_LOCALES: Partial<Record<Locale, string>> = {
   en: 'en-US',

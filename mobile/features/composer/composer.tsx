@@ -10,6 +10,7 @@ import { Notice } from '@/components/notice';
 import { PermissionNotice } from '@/components/permission-notice';
 import { inputColors } from '@/components/text-field';
 import { useFormat } from '@/hooks/use-format';
+import { useWindowSize } from '@/hooks/use-window-size';
 import { useDraft } from '@/stores/draft';
 import { sendMessage } from '@/stores/outbox';
 
@@ -26,6 +27,7 @@ export function Composer({ onSent }: { onSent?: () => void }): ReactNode {
   const text = useDraft((draft) => draft.text);
   const dictation = useDictation();
   const gate = useSendGate('message');
+  const { isTight } = useWindowSize();
   const isEmpty = text.trim() === '';
   const isTooLong = text.trim().length > MAX_MESSAGE_LENGTH;
   const isListening = dictation.state === 'listening';
@@ -76,7 +78,7 @@ export function Composer({ onSent }: { onSent?: () => void }): ReactNode {
             onPress={dictation.toggle}
           />
         )}
-        {/* These give way to Send, so that the field stays wide enough on a small phone. */}
+        {/* These give their room to the text once there is some. */}
         {isEmpty && (
           <>
             <IconButton
@@ -91,7 +93,7 @@ export function Composer({ onSent }: { onSent?: () => void }): ReactNode {
             />
           </>
         )}
-        {(!isEmpty || gate.isBlocked) && (
+        {(!isEmpty || !isTight || gate.isBlocked) && (
           <IconButton
             look="filled"
             icon={gate.isBlocked ? 'lock-closed' : 'arrow-up'}
