@@ -35,6 +35,12 @@ export type Filler =
   | 'link'
   /** Words that are never food, whatever they resemble. */
   | 'noise'
+  /** Makes a description of the food before it: "stew type", "orange fleshed". */
+  | 'likeness'
+  /** Names a part of another food after the food before it: "fruit filling", "chocolate coated". */
+  | 'aspect'
+  /** Makes the food before it a place or something else uneaten: 빵집, ラーメン屋. */
+  | 'unfood'
   | 'each'
   | 'per'
   | 'inch'
@@ -53,6 +59,8 @@ export interface Language {
   amountsFollow: boolean;
   /** The first that matches takes a word's singular and plural to one stem. */
   plurals: [RegExp, string][];
+  /** Endings that make a word fond or small, and what the plain word may end in: "huevito". */
+  diminutives?: [RegExp, string][];
   /** Short forms, and the word that each stands for inside a dish's name. */
   spellings: Record<string, string>;
   /** Endings of verbs and adjectives. Such a word is not reported as an unknown food. */
@@ -68,6 +76,8 @@ export interface Language {
   units: Partial<Record<Unit, WordList>>;
   /** Units that are a multiple of one of ours. */
   multiples: [number, Unit, WordList][];
+  /** Millilitres of a unit that means something else when it measures a drink. */
+  drinkMeasures?: Record<string, number>;
   sizes: Record<Size, WordList>;
   traits: Partial<Record<Trait, WordList>>;
   /** Words that mean another food, by its key, after meat or fish: "steak and chips". */

@@ -5,6 +5,7 @@ import type { Lexicon } from './lexicon';
 import { isInDictionary, rarityOf } from './ordinary-words';
 
 const SHORTEST_CORRECTED = 5;
+const SHORTEST_HALF = 3;
 const SHORTEST_WITH_ANY_SLIP = 8;
 // Each one costs a scan of the dictionary. Any more in a message stay unknown words.
 const MAX_TYPOS = 12;
@@ -70,6 +71,33 @@ function respelled(typed: string, lexicon: Lexicon): string[] | undefined {
   return undefined;
 }
 
+/** Closes up a name that was typed as two words: "meat loaf", "water melon". */
+export function closeUpNames(atoms: readonly Atom[], lexicon: Lexicon): Atom[] {
+  const closed: Atom[] = [];
+  for (const atom of atoms) {
+    const last = closed.at(-1);
+    const isPair =
+      last?.script === 'latin' && Math.min(last.plain.length, atom.plain.length) >= SHORTEST_HALF;
+    const whole = isPair && {
+      ...last,
+      text: last.text + atom.text,
+      plain: last.plain + atom.plain,
+      end: atom.end,
+    };
+    const isName = whole && lexicon.sensesOf(lexicon.stemOf(whole))?.[0]?.meaning.role === 'food';
+    const key = isName ? lexicon.extendKey(lexicon.stemOf(last), atom) : '';
+    if (isName && !lexicon.sensesOf(key) && !lexicon.hasLonger(key)) closed[closed.length - 1] = whole;
+    else closed.push(atom);
+  }
+  return closed;
+}
+
+function withoutDiminutive(typed: string, lexicon: Lexicon): string | undefined {
+  return lexicon.language.diminutives
+    ?.map(([ending, plain]) => typed.replace(ending, plain))
+    .find((plain) => plain !== typed && lexicon.sensesOf(lexicon.stemOf({ plain, script: 'latin' })));
+}
+
 /** Corrects words that are in no dictionary. An ordinary word is never changed, however like a food it is. */
 export function correctSpelling(
   atoms: Atom[],
@@ -80,6 +108,8 @@ export function correctSpelling(
   return atoms.flatMap((atom) => {
     const { plain, script } = atom;
     if (script !== 'latin' || plain.length < SHORTEST_CORRECTED) return [atom];
+    const plainer = lexicon.sensesOf(lexicon.stemOf(atom)) ? undefined : withoutDiminutive(plain, lexicon);
+    if (plainer && !lexicon.vocabulary.has(plain)) return [{ ...atom, text: plainer, plain: plainer }];
     const isKnown = lexicon.vocabulary.has(plain) || lexicon.sensesOf(lexicon.stemOf(atom));
     if (isKnown || rarityOf(plain, lexicon.language) !== 'strange' || isKnownElsewhere(atom)) return [atom];
     const words = suspects < MAX_TYPOS ? respelled(plain, lexicon) : undefined;

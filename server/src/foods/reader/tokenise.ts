@@ -9,7 +9,7 @@ import { lexiconOf, writtenOf, type Lexicon } from './lexicon';
 import { matchWords, type Match } from './match-words';
 import { rarityOf } from './ordinary-words';
 import { ownLexicon } from './own-names';
-import { correctSpelling } from './spelling';
+import { closeUpNames, correctSpelling } from './spelling';
 import { tokenOf, type Meaning, type Rarity, type Token } from './token';
 import { dropScraps } from './word-edges';
 
@@ -27,6 +27,7 @@ interface Attempt {
 
 // Below this share of foreign words, no other language is tried.
 const FOREIGN_SHARE = 0.2;
+const NOUN_OPENERS: readonly Token['role'][] = ['article', 'number', 'determiner', 'eat', 'have', 'link'];
 
 function isFoodMeaning(meaning: Meaning | undefined): boolean {
   return meaning?.role === 'food' || meaning?.role === 'own';
@@ -57,7 +58,8 @@ function attempt(
   const hasEnglishWords = !isLatin && typed.some((atom) => atom.script === 'latin' && atom.text.length > 2);
   const isKnownElsewhere = (atom: Atom): boolean =>
     own.vocabulary.has(atom.plain) || borrowedMeaning(atom, language) !== undefined;
-  const atoms = isLatin && mendsTypos ? correctSpelling(typed, lexicon, isKnownElsewhere) : typed;
+  const closed = language === ENGLISH ? closeUpNames(typed, lexicon) : typed;
+  const atoms = isLatin && mendsTypos ? correctSpelling(closed, lexicon, isKnownElsewhere) : closed;
   const found = matchWords(atoms, hasEnglishWords ? [own, lexicon, lexiconOf(ENGLISH)] : [own, lexicon]);
   const matches = isLatin ? found : dropScraps(found, text);
   const words = matches.filter(
@@ -72,16 +74,27 @@ function attempt(
   return { matches, lexicon, foreignShare: foreign / Math.max(1, count) };
 }
 
+/** Of a word's several units, the last that the food after it comes in: an "onza" of chocolate is a square. */
+function unitOfNextFood(meanings: Meaning[], following: Match[]): Meaning | undefined {
+  const food = following.map((match) => match.meanings[0]).find((meaning) => meaning?.role === 'food');
+  return meanings.findLast((meaning) => meaning.role === 'unit' && food && meaning.unit in food.listed.units);
+}
+
 /** Between a food and another meaning of the same word, the neighbours decide: "roast beef", "a roast". */
 function pickMeaning(
   { meanings }: Match,
   before: Token | undefined,
   following: Match[],
+  { headFirst }: Language,
 ): Meaning | undefined {
   const [first] = meanings;
   const food = meanings.find(isFoodMeaning);
   const unit = meanings.find(({ role }) => role === 'unit');
   if (unit && before?.role === 'number' && isCjk(following[0]?.atoms[0]?.script ?? 'han')) return unit;
+  if (unit && headFirst && meanings[1]?.role === 'unit') return unitOfNextFood(meanings, following) ?? unit;
+  // Where adjectives follow their noun, one that opens a phrase is a noun: "un helado de mango".
+  const opensPhrase = before === undefined || NOUN_OPENERS.includes(before.role);
+  if (food && headFirst && first?.role === 'trait' && opensPhrase) return food;
   if (food && first?.role === 'noise') {
     // "Dessert" is a food in "had dessert", and a time in "for dessert".
     const isObject =
@@ -136,7 +149,7 @@ export function tokenise(text: string, locale: Locale, ownFoods: readonly FoodDr
   }
   const tokens: Token[] = [];
   joinUnknown(best.matches).forEach((match, at, matches) => {
-    const meaning = pickMeaning(match, tokens.at(-1), matches.slice(at + 1, at + 4));
+    const meaning = pickMeaning(match, tokens.at(-1), matches.slice(at + 1, at + 4), best.lexicon.language);
     tokens.push(tokenOf(meaning ?? unknownMeaning(match, best.lexicon.language), match.atoms));
   });
   return { tokens, lexicon: best.lexicon };
