@@ -42,7 +42,7 @@ const PIECES: HouseholdUnit[] = ['piece', 'medium', 'bar', 'stick', 'skewer', 'f
 /** What stands in for a unit that a food does not list. Failing these, it is one portion. */
 const STAND_INS: Partial<Record<HouseholdUnit, HouseholdUnit[]>> = {
   piece: ['slice', 'square', 'wedge', ...PIECES, 'pot', 'can', 'carton', 'bottle'],
-  slice: ['wedge', 'piece', 'square'],
+  slice: ['leaf', 'wedge', 'piece', 'square'],
   wedge: ['slice', 'piece'],
   square: ['piece'],
   stick: ['piece'],
@@ -108,7 +108,7 @@ function gramsOfHouseholdUnit(unit: HouseholdUnit, food: CatalogueFood, locale: 
   const isCutFromOne =
     (unit === 'slice' || unit === 'wedge') &&
     isKind(food, 'fruit', 'vegetable') &&
-    food.units.slice === undefined;
+    (food.units.slice ?? food.units.leaf) === undefined;
   if (isCutFromOne && food.units.piece !== undefined && piece > LEAST_SLICED_GRAMS)
     return piece / SLICES_IN_PIECE;
   const standIns = (STAND_INS[unit] ?? []).map((other) => listedGrams(food, other, locale));

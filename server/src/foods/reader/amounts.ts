@@ -2,15 +2,19 @@ import { isMeasured } from '@tracker/core/foods/food-items';
 import type { Unit } from '@tracker/core/records/vocabulary';
 
 import type { Amount, StatedNumbers } from '../mention';
+import { isCjk } from './atoms';
 import { is, isName, only, type Token, type TokenOf } from './token';
 
 // The size printed on one of these is the size of each.
 const CONTAINERS: readonly Unit[] = ['can', 'bottle', 'carton', 'pot', 'bag', 'packet'];
+const HOLDERS: readonly Unit[] = [...CONTAINERS, 'serving', 'plate', 'bowl', 'handful'];
 // These say less than any other unit beside them: お茶碗一杯, "a one cup serving".
 const VAGUE_UNITS: readonly Unit[] = ['serving', 'piece', 'whole'];
 const SPOONS_AND_CUPS: readonly Unit[] = ['cup', 'tbsp', 'tsp'];
 // Nobody counts this many of anything: "rice 150" is a weight.
 const LEAST_BARE_GRAMS = 40;
+// More pieces than this after a weight are what it was cut into.
+const MOST_PACKS = 4;
 
 /** A number and the unit that it counts; either may be missing. */
 interface Quantity {
@@ -51,19 +55,46 @@ function measuredAmount(measure: Quantity, all: readonly Quantity[], isEach: boo
   const isPackSize = counts.some(({ unit }) => unit && CONTAINERS.includes(unit.unit));
   const isTotal =
     measure.followsFood && ['g', 'kg'].includes(measure.unit?.unit ?? '') && !counts[0]?.followsFood;
-  const multiplying = isEach || (isPackSize && !isTotal) ? counts : counts.filter(comesRightBefore);
+  // 우유 200ml 두 잔 is two glasses of that size.
+  const comesRightAfter = (count: Quantity): boolean =>
+    measure.followsFood &&
+    all.indexOf(count) === all.indexOf(measure) + 1 &&
+    isCjk(count.unit?.atoms[0]?.script ?? 'other') &&
+    (count.value ?? 1) <= MOST_PACKS;
+  const multiplying =
+    isEach || (isPackSize && !isTotal)
+      ? counts
+      : counts.filter((count) => comesRightBefore(count) || comesRightAfter(count));
   const quantity = (measure.value ?? 1) * (measure.unit?.times ?? 1) * productOf(multiplying);
   return { quantity, unit: measure.unit?.unit ?? 'g' };
 }
 
 /** The amount that a phrase's numbers, sizes and units add up to. */
 export function amountOf(tokens: readonly Token[]): Amount | null {
+  const share = only(tokens, 'number').find((token) => token.isShare);
+  const whole = wholeAmount(share ? tokens.filter((token) => token !== share) : tokens);
+  return whole && share ? { ...whole, quantity: whole.quantity * share.value } : whole;
+}
+
+/** The five of "half a pack of five muffins" counts the food, whatever it came in. */
+function packedCount(quantities: readonly Quantity[]): number | undefined {
+  const [pack, content] = quantities;
+  const isPack = pack?.unit !== undefined && HOLDERS.includes(pack.unit.unit);
+  if (!isPack || quantities.length > 2 || !content?.value || content.followsFood) return undefined;
+  return content.value > 1 && (content.unit?.unit ?? 'piece') === 'piece' ? productOf(quantities) : undefined;
+}
+
+function wholeAmount(tokens: readonly Token[]): Amount | null {
   const quantities = quantitiesOf(tokens);
   const isEach = tokens.some((token) => is(token, 'each')) && !tokens.some((token) => is(token, 'figure'));
   const measures = quantities.filter(({ unit }) => isMeasured(unit?.unit ?? null));
   const measure =
     measures.find(({ unit, value }) => unit?.unit === 'g' && value !== undefined) ?? measures[0];
   if (measure) return measuredAmount(measure, quantities, isEach);
+  // 맥주 500 두 잔 leaves out the millilitres.
+  const [bare, counted] = quantities;
+  if (bare?.followsFood && !bare.unit && (bare.value ?? 0) >= LEAST_BARE_GRAMS && counted?.unit)
+    return { quantity: productOf([bare, counted]), unit: 'g' };
 
   const units = quantities.flatMap(({ unit }) => unit ?? []);
   const named =
@@ -73,6 +104,8 @@ export function amountOf(tokens: readonly Token[]): Amount | null {
     units.find(({ unit }) => !VAGUE_UNITS.includes(unit)) ??
     units[0];
   const size = only(tokens, 'size')[0]?.size;
+  const packed = packedCount(quantities);
+  if (packed) return { quantity: packed, unit: size === 'mini' ? size : null };
   const [count, ...others] = quantities.filter(({ value }) => value !== undefined);
   if (!count && !named && !size)
     return tokens.some((token) => is(token, 'article')) ? { quantity: 1, unit: null } : null;

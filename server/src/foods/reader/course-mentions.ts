@@ -55,6 +55,20 @@ function amountFor(tokens: readonly Token[], listed: CatalogueFood | undefined):
     : amount;
 }
 
+/** 一合 is a bowl and a bit of rice, but 180 ml of sake. */
+function drinkAmount(
+  tokens: readonly Token[],
+  listed: CatalogueFood | undefined,
+  { drinkMeasures }: Language,
+): Amount | undefined {
+  if (!drinkMeasures || !isKind(listed, 'drink')) return undefined;
+  const measured = tokens.map((token): Token => {
+    const times = is(token, 'unit') ? drinkMeasures[writtenOf(token.atoms)] : undefined;
+    return times === undefined ? token : { role: 'unit', unit: 'ml', times, atoms: token.atoms };
+  });
+  return amountFor(measured, listed) ?? undefined;
+}
+
 /** "Tacos" are more than one, where a portion of the food is a single piece. */
 function pluralAmount(
   tokens: readonly Token[],
@@ -84,7 +98,8 @@ function mentionsOf(
   const implied = role === 'main' ? pluralAmount(tokens, choice?.listed, lexicon.language) : null;
   const rest = {
     said: nameIn(phrase.tokens, text),
-    amount: amountFor(tokens, choice?.listed) ?? implied,
+    amount:
+      drinkAmount(tokens, choice?.listed, lexicon.language) ?? amountFor(tokens, choice?.listed) ?? implied,
     stated,
     role,
   };

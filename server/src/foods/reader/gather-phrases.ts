@@ -33,11 +33,23 @@ function looseAmount({ tokens, joiner }: Phrase, language: Language): Token[] {
   return countsAWord || isNumbered || (joiner === 'stop' && !language.amountsFollow) ? [] : parts;
 }
 
+/** "... but only drank half of it". */
+function shareEaten({ tokens, joiner }: Phrase): Token | undefined {
+  const [fraction, ...others] = only(tokens, 'number');
+  const isEaten = (joiner === 'eat' || joiner === 'have') && !has(tokens, 'unit', 'unknown');
+  return isEaten && fraction && fraction.value < 1 && others.length === 0
+    ? { ...fraction, isShare: true }
+    : undefined;
+}
+
 function addLooseWords(phrase: Phrase, food: FoodPhrase, isNext: boolean, language: Language): void {
   const known = [...food.tokens, ...food.later];
   const amount = looseAmount(phrase, language);
   const isNear = isNext || phrase.sentence === food.sentence;
+  // ビール500mlを2本 counts what was just measured.
+  const countsPacks = language.amountsFollow && isNext && hasMeasure(known) && phrase.joiner === 'stop';
   const isBetter =
+    (countsPacks && has(amount, 'unit') && !hasMeasure(amount)) ||
     !has(known, 'number', 'unit') ||
     (hasMeasure(amount) && !hasMeasure(known) && isNear) ||
     (isNext &&
@@ -45,7 +57,9 @@ function addLooseWords(phrase: Phrase, food: FoodPhrase, isNext: boolean, langua
       !has(amount, 'number') !== !has(known, 'number'));
   const figures = only(phrase.tokens, 'figure');
   if (figures.length > 0) food.later.push(...figures, ...only(phrase.tokens, 'each', 'per'));
-  if (isBetter && (isNear || has(amount, 'unit'))) food.later.push(...amount);
+  const share = has(known, 'number', 'unit') && shareEaten(phrase);
+  if (share) food.later.push(share);
+  else if (isBetter && (isNear || has(amount, 'unit'))) food.later.push(...amount);
   if (isNear && !has(phrase.tokens, 'unknown', 'noise')) food.later.push(...only(phrase.tokens, 'trait'));
   else if (isNext && phrase.joiner !== 'stop' && !has(phrase.tokens, 'noise'))
     food.later.push(...only(phrase.tokens, 'trait'));

@@ -51,13 +51,34 @@ function isScrap(match: Match, before: Match | undefined, after: Match | undefin
   );
 }
 
+function hasRole(match: Match | undefined, role: Role): boolean {
+  return match?.meanings.some((meaning) => meaning.role === role) ?? false;
+}
+
+/** Korean counts after the food, so a number that opens a food's word is part of it: 열라면, 한치회. */
+function isFalseCount({ atoms: [first], meanings }: Match, after: Match | undefined): boolean {
+  const opensWord = first?.script === 'hangul' && (first.afterSpace || first.start === 0);
+  const runsIntoFood = after?.meanings[0]?.role === 'food' && !after.atoms[0]?.afterSpace;
+  return opensWord && meanings[0]?.role === 'number' && runsIntoFood;
+}
+
+/** The 빵 of 빵집 names a shop. In 빵 집에서, with a space, it is bread. */
+function isUnfood(match: Match, after: Match | undefined): boolean {
+  return hasRole(match, 'food') && hasRole(after, 'unfood') && !after?.atoms[0]?.afterSpace;
+}
+
 /** Forgets the meaning of each short match that is only a part of some longer, unknown word. */
 export function dropScraps(matches: Match[], text: string): Match[] {
   const kept = [...matches];
   // Right to left, so that a scrap which was forgotten takes its neighbour with it.
   for (let at = kept.length - 1; at >= 0; at--) {
     const match = kept[at];
-    if (match && isScrap(match, kept[at - 1], kept[at + 1], text)) kept[at] = { ...match, meanings: [] };
+    if (!match) continue;
+    const after = matches[at + 1];
+    if (isUnfood(match, after) || match.meanings[0]?.role === 'unfood')
+      kept[at] = { ...match, meanings: [{ role: 'stop' }] };
+    else if (isFalseCount(match, after) || isScrap(match, kept[at - 1], kept[at + 1], text))
+      kept[at] = { ...match, meanings: [] };
   }
   return kept;
 }
