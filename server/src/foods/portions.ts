@@ -131,7 +131,9 @@ function gramsOfOne(food: CatalogueFood, locale: Locale): number | undefined {
 function gramsOfSizedUnit(unit: HouseholdUnit, size: Size, food: CatalogueFood, plain: number): number {
   const { small, medium, large } = food.units;
   const isServedIn =
-    unit === 'glass' ? food.group === 'coffee-tea' : ['cup', 'mug'].includes(unit) && isKind(food, 'drink');
+    unit === 'glass'
+      ? food.group === 'coffee-tea'
+      : ['cup', 'mug'].includes(unit) && (isKind(food, 'drink') || /^(ice-cream|frozen-)/.test(food.key));
   const isBag = unit === 'bag' || unit === 'packet';
   const isInRange = plain >= (small ?? medium ?? Infinity) && plain <= (large ?? medium ?? 0);
   const isNatural =
@@ -155,7 +157,7 @@ function gramsOfUnit(
   const portion = ownPortion ?? typical;
   if (unit === null) {
     // Half a pizza is half of the whole, where two pancakes are two pieces.
-    const whole = quantity < 1 || isPizza(listed) ? listed.units.whole : undefined;
+    const whole = quantity < 1 || isPizza(listed) ? listedGrams(listed, 'whole', locale) : undefined;
     const one = whole ?? gramsOfOne(listed, locale);
     return one === undefined || (one === typical && portion < one * MAX_PIECE_RATIO) ? portion : one;
   }
@@ -174,9 +176,10 @@ export function weigh(amount: Amount | null, weights: Weights): ItemAmount {
   const each = gramsOfUnit(given, weights);
   const isCounted = weights.listed !== undefined && gramsOfOne(weights.listed, weights.locale) !== undefined;
   const unit = given.unit === 'oz' && isKind(weights.listed, 'drink') ? 'floz' : given.unit;
+  const isWhole = weights.listed && each === listedGrams(weights.listed, 'whole', weights.locale);
   return {
     quantity: given.quantity,
-    unit: unit ?? (each === weights.listed?.units.whole ? 'whole' : isCounted ? 'piece' : 'serving'),
+    unit: unit ?? (isWhole ? 'whole' : isCounted ? 'piece' : 'serving'),
     grams: each === null ? null : each * given.quantity,
   };
 }

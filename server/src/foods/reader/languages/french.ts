@@ -25,7 +25,7 @@ export const FRENCH: Language = {
   words: {
     and: 'et, and, pis, puis, plus, ainsi que, ensuite, aussi, accompagné(|e) (de|d), suivi(|e) (de|d)',
     or: 'ou, ni',
-    with: 'avec, with, (nappé|garni|arrosé|tartiné|saupoudré|fourré|recouvert|agrémenté|assaisonné|parsemé)(|e) (de|d), (servi|mélangé|assaisonné)(|e) avec',
+    with: 'avec, with, (nappé|garni|arrosé|saupoudré|fourré|recouvert|agrémenté|assaisonné|parsemé)(|e) (de|d), (servi|mélangé|assaisonné)(|e) avec, tartinée (de|d)',
     on: 'sur',
     cookedIn: 'dans, (fait|préparé|cuit)(|e) (avec|dans), composé(|e) (de|d), à base (de|d)',
     without: 'sans, pas (de|d), au lieu (de|d|du), à la place (de|d|du)',

@@ -209,5 +209,5 @@ export const SPANISH: Language = {
     thick: 'grues(o|a)',
     double: 'doble',
   },
-  ingredients: { onion: 'encebollad(o|a)' },
+  ingredients: {},
 };
