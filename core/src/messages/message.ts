@@ -1,6 +1,6 @@
 import type { Locale } from '../records/vocabulary';
 import { foldText, type FoldedText } from '../text/cues';
-import { languageOf, type Language } from './language';
+import { writtenLanguage, type Language } from './language';
 import { tokenise, type Token } from './tokens';
 
 /** A text prepared for reading. */
@@ -15,5 +15,5 @@ export function messageIn(language: Language, { text, key }: FoldedText): Messag
 
 export function parseMessage(typed: string, locale: Locale): Message {
   const folded = foldText(typed);
-  return messageIn(languageOf(folded.text, locale), folded);
+  return messageIn(writtenLanguage(folded, locale), folded);
 }

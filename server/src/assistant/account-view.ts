@@ -10,6 +10,9 @@ import type {
   UsualMeal,
 } from '@tracker/core/records/rows';
 
+/** How many days before today a turn's diary reaches. */
+export const DIARY_DAYS = 31;
+
 /** What the assistant knows of an account, loaded once per message. No deleted row is in it. */
 export interface AccountView {
   userId: string;

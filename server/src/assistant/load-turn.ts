@@ -4,9 +4,8 @@ import { readPreferences } from '@tracker/core/records/preference-rows';
 
 import type { Database } from '../database/database';
 import { readRows } from '../sync/records';
-import type { Turn } from './account-view';
+import { DIARY_DAYS, type Turn } from './account-view';
 
-const DIARY_DAYS = 31;
 const RECENT_MESSAGES = 24;
 const RECENT_CARDS = 24;
 

@@ -22,13 +22,17 @@ export interface MemoryReading {
   nothingToForget?: boolean;
 }
 
+/** What a suggestion is asked to be. */
+export type Wish = 'protein' | 'light';
+
 export type Question =
   | { about: 'remaining' | 'eaten'; nutrient: Nutrient | null; day: string }
   | { about: 'meals'; day: string }
   | { about: 'average'; days: number }
-  | { about: 'fit' | 'numbers'; foods: FoodMention[]; usualIds: string[] }
-  | { about: 'suggestion'; slot?: When['slot'] }
-  | { about: 'logged' | 'memory' | 'help' };
+  | { about: 'fit' | 'numbers' | 'compared' | 'lastEaten'; foods: FoodMention[]; usuals: UsualPart[] }
+  | { about: 'suggestion'; slot?: When['slot']; wish?: Wish }
+  /** `longAgo` is a time beyond the diary that a turn holds. */
+  | { about: 'logged' | 'memory' | 'help' | 'targets' | 'longAgo' };
 
 /** A saved usual, perhaps scaled or with the user's own figures for this once. */
 export interface UsualPart extends Pick<FoodMention, 'amount' | 'stated'> {
@@ -84,7 +88,7 @@ export interface UsualToSave {
 }
 
 /** A message that asks for nothing. `noMeal` speaks of food that the user did not eat. */
-export type Remark = 'greeting' | 'thanks' | 'farewell' | 'okay' | 'noMeal' | 'nothingToChange';
+export type Remark = 'greeting' | 'thanks' | 'farewell' | 'okay' | 'noMeal' | 'nothingToChange' | 'offTopic';
 
 export interface MenuDish {
   /** As printed. */

@@ -23,7 +23,6 @@ const LONGEST_ANSWER = 80;
 
 interface Choice {
   index: number;
-
   times: number;
 }
 
@@ -57,9 +56,18 @@ function pickAmong(names: readonly string[], message: Message, turn: Turn): Choi
   return index in names && tokensOf(rest, 'measure').length === 0 ? { index, times } : null;
 }
 
-function partsOf({ meals, revision }: Reading): MealPart[] {
-  const edited = revision?.edits.flatMap((edit) => ('parts' in edit ? edit.parts : [])) ?? [];
-  return [...edited, ...meals.flatMap((meal) => meal.parts)];
+function picksAmong(names: readonly string[], message: Message, turn: Turn): Choice[] {
+  const { all } = TALK_WORDS[message.language].reply;
+  const [first, ...others] = splitClauses(message);
+  if (first && others.length === 0 && all.test(first.key))
+    return names.map((_, index) => ({ index, times: 1 }));
+  const pick = pickAmong(names, message, turn);
+  return pick ? [pick] : [];
+}
+
+function partLists({ meals, revision }: Reading): MealPart[][] {
+  const edited = revision?.edits.flatMap((edit) => ('parts' in edit ? [edit.parts] : [])) ?? [];
+  return [...edited, ...meals.map((meal) => meal.parts)];
 }
 
 /** Only the meal is carried over: what else the earlier message said has had its answer. */
@@ -73,12 +81,16 @@ function answerChoice(message: Message, reply: ChatMessage, earlier: Reading, tu
       TALK_WORDS[message.language].reply.replace.test(message.key) && tokensOf(message, 'word').length <= 2;
     return agrees ? { ...EMPTY_READING, saveUsual: { ...earlier.saveUsual, replace: true } } : null;
   }
-  const pick = pickAmong(reply.choices, message, turn);
-  const usual = turn.account.usuals.find(({ name }) => name === reply.choices[pick?.index ?? -1]);
-  const open = partsOf(earlier).find((part) => part.kind === 'usual' && part.usualIds.length > 1);
-  if (!pick || !usual || open?.kind !== 'usual') return null;
-  open.usualIds = [usual.id];
-  if (pick.times !== 1) open.times = pick.times;
+  const isOpen = (part: MealPart): boolean => part.kind === 'usual' && part.usualIds.length > 1;
+  const parts = partLists(earlier).find((list) => list.some(isOpen));
+  const open = parts?.find(isOpen);
+  if (!parts || open?.kind !== 'usual') return null;
+  const picked = picksAmong(reply.choices, message, turn).flatMap(({ index, times }) => {
+    const usual = turn.account.usuals.find(({ name }) => name === reply.choices[index]);
+    return usual ? [{ ...open, usualIds: [usual.id], times: times === 1 ? open.times : times }] : [];
+  });
+  if (picked.length === 0) return null;
+  parts.splice(parts.indexOf(open), 1, ...picked);
   return mealOf(earlier);
 }
 
@@ -116,7 +128,7 @@ function refigure(mention: FoodMention, figure: Figure): void {
 
 /** A figure for a meal that got no card, because its food was unknown or its numbers were over the limit. */
 function figureForRefused(figure: Figure, earlier: Reading): Reading | null {
-  const parts = partsOf(earlier);
+  const parts = partLists(earlier).flat();
   const size = ({ stated, amount }: Figure): number => stated?.kcal ?? amount?.quantity ?? 0;
   const unknown = mentionsOf(parts).find((mention) => !isPlaced(mention) && !mention.stated);
   const [largest] = mentionsOf(parts).sort((a, b) => size(b) - size(a));
@@ -132,16 +144,10 @@ function pickSuggestion(message: Message, { suggestions }: ChatMessage, turn: Tu
   const { skipped } = TALK_WORDS[message.language].eating;
   const { remove } = TALK_WORDS[message.language].correction;
   if (skipped.test(message.key) || remove.test(message.key) || /\?/.test(message.key)) return null;
-  const pick = pickAmong(
-    suggestions.map(({ entry }) => entry.name),
-    message,
-    turn,
-  );
-  if (!pick || tokensOf(message, 'measure').length > 0) return null;
-  return {
-    ...EMPTY_READING,
-    meals: [{ when: UNSAID, parts: [{ kind: 'suggestion', index: pick.index, times: pick.times }] }],
-  };
+  const names = suggestions.map(({ entry }) => entry.name);
+  const parts = picksAmong(names, message, turn).map((pick): MealPart => ({ kind: 'suggestion', ...pick }));
+  if (parts.length === 0 || tokensOf(message, 'measure').length > 0) return null;
+  return { ...EMPTY_READING, meals: [{ when: UNSAID, parts }] };
 }
 
 /** The message as an answer to the last reply. No state is kept: the message that led to it is read again. */

@@ -95,7 +95,7 @@ function spreadVerdicts(clauses: Judged[], words: EatingWords, foodsOf: FoodsOf)
 
 /** Beside a question about food or a complaint, a bare food is its subject: "pizza and chips, is that a lot?". */
 function dropSubjects(clauses: Judged[], { concern, question }: Context, { request }: Turn): void {
-  const isAboutFood = question !== null && ['fit', 'numbers', 'suggestion'].includes(question.about);
+  const isAboutFood = question !== null && ('foods' in question || question.about === 'suggestion');
   for (const clause of clauses.filter(({ verdict }) => verdict === 'unsaid')) {
     const isComplaint =
       concern && (readConcern(clause.text, request.locale) || !(clause.hasNumber || clause.hasTime));

@@ -1,3 +1,4 @@
+import { localeFor } from '@tracker/core/messages/language';
 import { messageIn, parseMessage, type Message } from '@tracker/core/messages/message';
 import { foldText } from '@tracker/core/text/cues';
 import { awaitsChoice, readPlainReference, type PlainReference } from '@tracker/core/usuals/usual-card';
@@ -7,6 +8,7 @@ import { readMemory } from '../memory/read-memory';
 import { readQuestion } from '../questions/read-question';
 import { EMPTY_READING, type MealPart, type MealReading, type Reading, type Remark } from '../reading';
 import { readConcern } from '../safety/read-concern';
+import { parseUtterance } from '../wording/grammar';
 import { readAnswer } from './answers';
 import { readCorrection } from './corrections';
 import { eatenPart, type Eaten } from './eaten';
@@ -36,6 +38,10 @@ function courtesyIn({ key, language }: Message): Remark | null {
   return (['thanks', 'farewell', 'greeting'] as const).find((remark) => words[remark].test(key)) ?? null;
 }
 
+function isQuestion(message: Message): boolean {
+  return tokensOf(message, 'word').length > 0 && parseUtterance(message.text, message.language).isAsked;
+}
+
 /** Words that name no known food are a meal only when the message is plainly about eating them. */
 function isUnknownMeal({ parts, when }: MealReading, eaten: Eaten, isAboutElse: boolean): boolean {
   const named = parts.flatMap((part) =>
@@ -59,6 +65,7 @@ function readMeals(message: Message, reading: Reading, turn: Turn): Pick<Reading
   const { concern, question, memory } = reading;
   const eaten = eatenPart(message, reading, turn);
   const isOkay =
+    !eaten.hasDropped &&
     TALK_WORDS[message.language].reply.yes.test(message.key) &&
     tokensOf(message, 'word').length <= LONGEST_BARE_NAME;
   const courtesy = courtesyIn(message) ?? (isOkay ? 'okay' : null);
@@ -71,11 +78,9 @@ function readMeals(message: Message, reading: Reading, turn: Turn): Pick<Reading
   const mentionsFood =
     eaten.hasDropped ||
     occasions.some(({ parts }) => parts.some((part) => part.kind === 'food' && isPlaced(part.mention)));
-  return { meals, remark: meals.length > 0 ? null : (courtesy ?? (mentionsFood ? 'noMeal' : null)) };
-}
-
-function withText(turn: Turn, text: string): Turn {
-  return { ...turn, request: { ...turn.request, text } };
+  if (meals.length > 0) return { meals, remark: null };
+  const isOffTopic = !eaten.hasDropped && isQuestion(message);
+  return { meals, remark: courtesy ?? (isOffTopic ? 'offTopic' : mentionsFood ? 'noMeal' : null) };
 }
 
 /** The built-in reader: one engine for every language, which needs no model. It reads no photos. */
@@ -93,7 +98,12 @@ export function readMessage(turn: Turn): Reading {
   if (answer) return answer;
   if (plain) return plainReading(plain, turn);
 
-  const unsaved = saving ? withText(turn, blanked(whole.text, [saving.span])) : turn;
+  const text = saving ? blanked(whole.text, [saving.span]) : request.text;
+  // Memory and questions are read in the language they were typed in. The reply stays in the app's.
+  const unsaved = {
+    ...turn,
+    request: { ...request, text, locale: localeFor(whole.language, request.locale) },
+  };
   const { rest, ...memory } = readMemory(unsaved);
   const question = readQuestion(unsaved);
   const message = rest === request.text ? whole : messageIn(whole.language, foldText(rest));

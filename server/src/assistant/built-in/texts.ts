@@ -1,7 +1,6 @@
-import type { Language } from '@tracker/core/messages/language';
+import { localeFor, type Language } from '@tracker/core/messages/language';
 import { messageIn, type Message } from '@tracker/core/messages/message';
 import type { Token } from '@tracker/core/messages/tokens';
-import type { Locale } from '@tracker/core/records/vocabulary';
 import { sliceText, type Span } from '@tracker/core/text/cues';
 
 import type { FoodMention } from '../../foods/mention';
@@ -34,11 +33,6 @@ export function tokensOf({ tokens }: Message, ...kinds: Token['kind'][]): Token[
 
 export function numbersIn({ tokens }: Message): number[] {
   return tokens.flatMap((token) => (token.kind === 'number' ? [token.value] : []));
-}
-
-function localeFor(language: Language, own: Locale): Locale {
-  if (language !== 'zh') return language;
-  return own === 'zh-Hant' ? own : 'zh-Hans';
 }
 
 export function foodsIn(text: string, language: Language, { request, account }: Turn): FoodMention[] {

@@ -1,8 +1,8 @@
+import { languageOf } from '@tracker/core/messages/language';
 import { LOCALES, type DietTag, type Locale } from '@tracker/core/records/vocabulary';
 import { foldText, sliceText, type FoldedText } from '@tracker/core/text/cues';
 
 import type { Lesson } from '../reading';
-import { languageOf } from '../wording/grammar';
 import { DIET_RULES, GROUP_TAGS, type Diet } from './diets';
 import { MEMORY_TEXTS } from './memory-texts';
 import { kindOf, statementsIn, topicIn, type Statement } from './statements';

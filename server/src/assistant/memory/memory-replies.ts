@@ -82,7 +82,7 @@ export const MEMORY_REPLIES: Phrasebook<
     },
     nothingToForget: 'Je n’avais rien de tel en mémoire, donc rien ne change.',
     allergy:
-      'Je l’écarterai des suggestions, mais j’ignore ce qu’un plat contient vraiment : vérifie toujours l’étiquette.',
+      'Je l’écarterai des suggestions, mais j’ignore ce qu’un plat contient vraiment : vérifiez toujours l’étiquette.',
   },
   ja: {
     learned: {

@@ -1,12 +1,14 @@
+import { languageOf, type Language } from '@tracker/core/messages/language';
+import { messageIn } from '@tracker/core/messages/message';
 import type { Locale } from '@tracker/core/records/vocabulary';
 import { withoutClauses, type Clause } from '@tracker/core/text/clauses';
-import type { FoldedText } from '@tracker/core/text/cues';
+import { foldText, type FoldedText } from '@tracker/core/text/cues';
 
 import { readFoods } from '../../foods/read-foods';
 import type { Turn } from '../account-view';
 import type { MemoryReading } from '../reading';
 import { readConcern } from '../safety/read-concern';
-import { languageOf, parseMessage, type Message } from '../wording/grammar';
+import { parseUtterance, type Utterance } from '../wording/grammar';
 import { lessonFrom } from './beliefs';
 import { statementsIn, type Statement } from './statements';
 import { isNamedFood, stripped, subjectsIn, trimmed } from './subjects';
@@ -26,7 +28,7 @@ interface Remark {
 // "Today, no dairy": a clause this short only sets the scene for the next.
 const SCENE_SETTING_LENGTH = 12;
 
-function remarksIn({ clauses }: Message, words: MemoryWords): Remark[] {
+function remarksIn({ clauses }: Utterance, words: MemoryWords): Remark[] {
   const remarks: Remark[] = [];
   for (const clause of clauses) {
     const previous = remarks.at(-1)?.clause.sentence === clause.sentence ? remarks.at(-1) : undefined;
@@ -72,13 +74,42 @@ function listedBeside(remarks: readonly Remark[], index: number, locale: Locale)
   }
 }
 
+/** "Peanuts make me itch, so I never touch them": an aversion to the one food of the clause before. */
+function aboutEarlierFood(remark: Remark, earlier: Remark, locale: Locale, words: MemoryWords): Statement[] {
+  const foodsOf = ({ phrase }: Remark): string[] =>
+    readFoods(phrase.text, locale, []).flatMap(({ food, said }) => (food.kind === 'unplaced' ? [] : said));
+  const [food, ...others] = foodsOf(earlier);
+  if (!food || others.length > 0 || earlier.isAboutOthers || foodsOf(remark).length > 0) return [];
+  const { text, key } = remark.phrase;
+  // With no pronoun, the food is the topic that the clause opens with: "el cerdo, ni lo pruebo".
+  const { start, end } = words.pronouns.find(key) ?? { start: 0, end: 0 };
+  const phrase = foldText(`${text.slice(0, start)}${food}${end === 0 ? ' ' : ''}${text.slice(end)}`);
+  return statementsOf({ ...remark, phrase }, locale, words).filter(
+    (each) => each.form === 'stance' && each.stance !== 'like' && each.subject.key === foldText(food).key,
+  );
+}
+
+/** "Liver for lunch, I hate it" is still a lunch. */
+function tellsOfMeal({ clause }: Remark, locale: Locale, words: MemoryWords): boolean {
+  const { tokens } = messageIn(languageOf(locale), clause);
+  return words.reported.test(clause.key) || tokens.some(({ kind }) => kind === 'time' || kind === 'number');
+}
+
 /** "I love pizza, just had two slices" needs its first clause to say what was eaten. */
 function isNeededForMeal(statements: readonly Statement[], rest: string, locale: Locale): boolean {
   const { reported } = MEMORY_WORDS[languageOf(locale)];
   return (
     statements.every((each) => each.form === 'stance' && each.stance === 'like') &&
-    reported.test(parseMessage(rest, languageOf(locale)).key) &&
+    reported.test(parseUtterance(rest, languageOf(locale)).key) &&
     readFoods(rest, locale, []).every(({ food }) => food.kind === 'unplaced')
+  );
+}
+
+/** Takes out the commas that end no clause: "no pork for me, ever", and the one that Chinese keeps for lists. */
+function withoutLooseCommas(typed: string, language: Language, { forGood }: MemoryWords): string {
+  const text = language === 'zh' ? typed.replaceAll('、', '和') : typed;
+  return text.replace(/,([^,.!\n]{2,20})(?=[,.!\n]|$)/g, (whole, tail: string) =>
+    forGood.test(foldText(tail).key) ? tail : whole,
   );
 }
 
@@ -87,8 +118,7 @@ export function readMemory(turn: Turn): MemoryReading & { rest: string } {
   const { text, locale } = turn.request;
   const language = languageOf(locale);
   const words = MEMORY_WORDS[language];
-  // In Chinese this comma only ever separates the items of a list.
-  const message = parseMessage(language === 'zh' ? text.replaceAll('、', '和') : text, language);
+  const message = parseUtterance(withoutLooseCommas(text, language, words), language);
   const remarks = remarksIn(message, words);
   const statements: Statement[] = [];
   const withdrawals: Withdrawal[] = [];
@@ -102,6 +132,13 @@ export function readMemory(turn: Turn): MemoryReading & { rest: string } {
     if (withdrawal) withdrawals.push(withdrawal);
     if (withdrawal || found.length > 0) used.add(remark.clause);
     statements.push(...found);
+    const earlier = remarks[index - 1];
+    if (earlier && !used.has(earlier.clause) && !used.has(remark.clause)) {
+      const carried = aboutEarlierFood(remark, earlier, locale, words);
+      statements.push(...carried);
+      if (carried.length > 0) used.add(remark.clause);
+      if (carried.length > 0 && !tellsOfMeal(earlier, locale, words)) used.add(earlier.clause);
+    }
     const [first] = found;
     if (withdrawal || first?.form !== 'stance') return;
     for (const { clause, phrase } of listedBeside(remarks, index, locale)) {

@@ -1,7 +1,7 @@
+import { languageOf } from '@tracker/core/messages/language';
 import type { Locale, MemoryKind } from '@tracker/core/records/vocabulary';
 import type { Cues, FoldedText } from '@tracker/core/text/cues';
 
-import { languageOf } from '../wording/grammar';
 import type { Diet } from './diets';
 import { framed, stripped, subjectsIn, wholeMatch, type Subject } from './subjects';
 import { MEMORY_WORDS } from './words/all';

@@ -1,3 +1,4 @@
+import { languageOf } from '@tracker/core/messages/language';
 import type { DietTag, Locale } from '@tracker/core/records/vocabulary';
 import { trimSpan } from '@tracker/core/text/clauses';
 import { sliceText, type Cues, type FoldedText } from '@tracker/core/text/cues';
@@ -5,7 +6,6 @@ import { looseNameKey } from '@tracker/core/text/names';
 
 import { catalogueFood, type CatalogueFood } from '../../foods/catalogue';
 import { readFoods } from '../../foods/read-foods';
-import { languageOf } from '../wording/grammar';
 import { GROUP_TAGS } from './diets';
 import { MEMORY_WORDS } from './words/all';
 import type { Frame, MemoryWords } from './words/memory-words';

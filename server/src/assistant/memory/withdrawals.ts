@@ -1,8 +1,8 @@
+import { languageOf } from '@tracker/core/messages/language';
 import type { MemoryItem } from '@tracker/core/records/rows';
 import { foldText, type FoldedText } from '@tracker/core/text/cues';
 
 import type { Turn } from '../account-view';
-import { languageOf } from '../wording/grammar';
 import { beliefsOf, tagsNamedIn, tagsRuledOut } from './beliefs';
 import { bearingOn, dietAllowing, shareWithin } from './compare';
 import { MEATLESS_DIETS } from './diets';

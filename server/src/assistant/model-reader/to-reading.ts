@@ -55,7 +55,7 @@ function questionFrom(answer: QuestionAnswer, reader: PartReader, today: string)
   return {
     about,
     foods: parts.flatMap((part) => (part.kind === 'food' ? [part.mention] : [])),
-    usualIds: parts.flatMap((part) => (part.kind === 'usual' ? part.usualIds : [])),
+    usuals: parts.filter((part) => part.kind === 'usual'),
   };
 }
 

@@ -2,15 +2,16 @@ import { mealName } from '@tracker/core/cards/meal';
 import { dailyAverage } from '@tracker/core/diary/averages';
 import { budgetFor, MACRO_TARGET, targetsOn, type Budget } from '@tracker/core/diary/budget';
 import { daysBetween, daysFrom, dayToDate, shiftDay } from '@tracker/core/diary/days';
-import { sumNutrition, type Nutrient } from '@tracker/core/diary/nutrition';
+import { scaleNutrition, sumNutrition, type Nutrient } from '@tracker/core/diary/nutrition';
 import { isHeavyDay } from '@tracker/core/health/heavy-day';
-import type { Slot } from '@tracker/core/messages/when';
 import type { ProposedEntry, Suggestion } from '@tracker/core/records/conversation';
 import type { Nutrition } from '@tracker/core/records/meals';
-import { mealFromUsual } from '@tracker/core/usuals/usual-entry';
+import type { MealEntry } from '@tracker/core/records/rows';
+import { spacedKey } from '@tracker/core/usuals/name-matches';
+import { usualIdsIn } from '@tracker/core/usuals/use-count';
 
 import { resolveFoods } from '../../foods/resolve-foods';
-import type { Turn } from '../account-view';
+import { DIARY_DAYS, type Turn } from '../account-view';
 import { earlierCards } from '../history';
 import { resolveContextOf } from '../meals/served';
 import type { Question } from '../reading';
@@ -25,7 +26,7 @@ import {
 import { foodFilter } from './food-filter';
 import { ANSWERS } from './sentences/all';
 import type { AnswerKey } from './sentences/en';
-import { suggest } from './suggest';
+import { suggest, type Asked } from './suggest';
 
 export interface Answer {
   text: string;
@@ -33,8 +34,7 @@ export interface Answer {
   usedMemoryIds: string[];
 }
 
-// A turn holds no more of the diary than this.
-const DAYS_KNOWN = 30;
+type FoodQuestion = Extract<Question, { foods: unknown }>;
 
 function tell(turn: Turn, key: AnswerKey, values?: Values): string {
   return say(ANSWERS, key, voiceOf(turn), values);
@@ -122,7 +122,7 @@ function mealsText(day: string, turn: Turn): string {
 }
 
 function averageText(asked: number, turn: Turn): string {
-  const days = Math.min(Math.max(1, asked), DAYS_KNOWN);
+  const days = Math.min(Math.max(1, asked), DIARY_DAYS);
   const { average, loggedDays } = dailyAverage(
     turn.account.entries,
     daysFrom(shiftDay(turn.today, 1 - days), days),
@@ -135,24 +135,28 @@ function averageText(asked: number, turn: Turn): string {
   );
 }
 
-function foodAnswer(
-  question: Extract<Question, { about: 'fit' | 'numbers' }>,
-  budget: Budget,
-  turn: Turn,
-): Partial<Answer> {
-  const { account, request } = turn;
+function foodAnswer(question: FoodQuestion, budget: Budget, turn: Turn): Partial<Answer> {
+  const { account } = turn;
   const { items } = resolveFoods(question.foods, resolveContextOf(turn));
-  const usuals = account.usuals.filter(({ id }) => question.usualIds.includes(id));
   const meals = [
-    ...usuals.map((usual) => mealFromUsual(usual, request.sentAt, request.timeZone)),
-    ...(items.length > 0 ? [{ ...sumNutrition(items), name: mealName(items) }] : []),
+    ...question.usuals.flatMap(({ usualIds, times }) =>
+      account.usuals
+        .filter(({ id }) => usualIds.includes(id))
+        .map((usual) => ({
+          ...scaleNutrition(usual, times),
+          name: times === 1 ? usual.name : `${usual.name} ×${times}`,
+        })),
+    ),
+    ...(question.about === 'compared' || items.length === 0
+      ? items
+      : [{ ...sumNutrition(items), name: mealName(items) }]),
   ];
   if (meals.length === 0) return { text: tell(turn, 'whichFood') };
   const numbers = meals.flatMap((meal) => [
     tell(turn, 'numbers', { name: meal.name, kcal: meal.kcal }),
     macrosOf(meal, turn),
   ]);
-  if (question.about === 'numbers') return { text: paragraph(turn, ...numbers) };
+  if (question.about !== 'fit') return { text: paragraph(turn, ...numbers) };
   const spare = budget.remaining.kcal - sumNutrition(meals).kcal;
   const verdict = tell(turn, spare >= 0 ? 'fits' : 'doesNotFit', { kcal: Math.abs(spare) });
   // "It fits" must not be taken for "it is safe".
@@ -161,9 +165,29 @@ function foodAnswer(
   return { text, usedMemoryIds: hasAllergy ? memoryIds : [] };
 }
 
-function suggestionAnswer(slot: Slot | null, budget: Budget, turn: Turn): Answer {
+function lastEatenText({ foods, usuals }: FoodQuestion, turn: Turn): string {
+  const { items } = resolveFoods(foods, resolveContextOf(turn));
+  const usualIds = usuals.flatMap((part) => part.usualIds);
+  const names = [...items.map(({ name }) => name), ...foods.map(({ said }) => said)].filter(Boolean);
+  const holdsIt = (entry: MealEntry): boolean =>
+    [...usualIdsIn(entry)].some((id) => usualIds.includes(id)) ||
+    entry.items.some(({ foodId }) => foodId !== null && items.some((item) => item.foodId === foodId)) ||
+    [entry, ...entry.items].some(({ name }) =>
+      names.some((each) => spacedKey(name).includes(spacedKey(each))),
+    );
+  const [latest] = turn.account.entries.filter(holdsIt).sort((a, b) => b.eatenAt.localeCompare(a.eatenAt));
+  if (!latest) return tell(turn, 'notEatenLately');
+  return tell(turn, 'lastEaten', { day: dayName(latest.day, turn), name: latest.name });
+}
+
+function targetsText({ targets }: Budget, turn: Turn): string {
+  const { calorieTarget: kcal, proteinTarget: proteinG, carbTarget: carbG, fatTarget: fatG } = targets;
+  return paragraph(turn, tell(turn, 'targets', { kcal }), macrosOf({ kcal, proteinG, carbG, fatG }, turn));
+}
+
+function suggestionAnswer(asked: Asked, budget: Budget, turn: Turn): Answer {
   const filter = foodFilter(turn);
-  const suggestions = suggest(turn, budget, filter, slot);
+  const suggestions = suggest(turn, budget, filter, asked);
   const [best] = suggestions;
   const text = paragraph(
     turn,
@@ -194,6 +218,8 @@ function memoryAnswer(turn: Turn): Partial<Answer> {
 }
 
 function answerTo(question: Question, turn: Turn, proposed: readonly ProposedEntry[]): Partial<Answer> {
+  if ('day' in question && daysBetween(question.day, turn.today) > DIARY_DAYS)
+    return { text: tell(turn, 'longAgo') };
   const budget = budgetOn('day' in question ? question.day : turn.today, turn, proposed);
   const counting = proposed.length > 0 ? tell(turn, 'counting') : '';
   switch (question.about) {
@@ -207,15 +233,21 @@ function answerTo(question: Question, turn: Turn, proposed: readonly ProposedEnt
       return { text: averageText(question.days, turn) };
     case 'fit':
     case 'numbers':
+    case 'compared':
       return foodAnswer(question, budget, turn);
     case 'suggestion':
-      return suggestionAnswer(question.slot ?? null, budget, turn);
+      return suggestionAnswer(question, budget, turn);
     case 'logged':
       return { text: proposed.length > 0 ? tell(turn, 'pending') : loggedText(turn) };
     case 'memory':
       return memoryAnswer(turn);
+    case 'lastEaten':
+      return { text: lastEatenText(question, turn) };
+    case 'targets':
+      return { text: targetsText(budget, turn) };
     case 'help':
-      return { text: tell(turn, 'help') };
+    case 'longAgo':
+      return { text: tell(turn, question.about) };
   }
 }
 

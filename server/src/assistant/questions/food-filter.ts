@@ -7,6 +7,7 @@ import type { CatalogueFood } from '../../foods/catalogue';
 import type { Turn } from '../account-view';
 import { beliefsOf, tagsRuledOut } from '../memory/beliefs';
 import type { Statement } from '../memory/statements';
+import { energyShare } from './budget-fit';
 
 /** What is known of a dish's contents. */
 export interface Contents {
@@ -26,7 +27,6 @@ export interface FoodFilter {
 }
 
 const LOW_CARB_SHARE = 0.25;
-const KCAL_PER_CARB_G = 4;
 
 /** Latin words keep a space on each side, so that "ham" is not found in "hamburger". */
 function searchable(text: string): string {
@@ -75,8 +75,7 @@ export function foodFilter({ account, request }: Turn): FoodFilter {
   );
   const isRestricted = items.some(({ kind }) => kind === 'restriction');
   const isLowCarb = beliefs.some((belief) => belief.form === 'diet' && belief.diet === 'lowCarb');
-  const isCarbHeavy = ({ kcal, carbG }: Nutrition): boolean =>
-    (carbG ?? Infinity) * KCAL_PER_CARB_G > kcal * LOW_CARB_SHARE;
+  const isCarbHeavy = (meal: Nutrition): boolean => (energyShare(meal, 'carbG') ?? 1) > LOW_CARB_SHARE;
   return {
     allows: (dish) =>
       (dish.dietTags ? !dish.dietTags.some((tag) => ruledOut.includes(tag)) : !isRestricted) &&

@@ -1,5 +1,5 @@
 import type { Nutrient } from '@tracker/core/diary/nutrition';
-import type { Language } from '@tracker/core/messages/language';
+import { languageOf, type Language } from '@tracker/core/messages/language';
 import { messageIn } from '@tracker/core/messages/message';
 import { timeHints } from '@tracker/core/messages/tokens';
 import { whenOf } from '@tracker/core/messages/when';
@@ -8,11 +8,12 @@ import { foldText, type FoldedText, type Span } from '@tracker/core/text/cues';
 import type { Turn } from '../account-view';
 import { mentionsOf, readOccasion } from '../built-in/parts';
 import { blanked, isPlaced, saysAte } from '../built-in/texts';
+import { topicIn } from '../memory/statements';
 import type { Question } from '../reading';
-import { languageOf, parseMessage } from '../wording/grammar';
+import { parseUtterance } from '../wording/grammar';
 import { QUESTION_WORDS } from './question-words';
 
-type Named = Pick<Extract<Question, { about: 'fit' | 'numbers' }>, 'foods' | 'usualIds'>;
+type Named = Omit<Extract<Question, { foods: unknown }>, 'about'>;
 
 const WEEK_DAYS = 7;
 const MONTH_DAYS = 30;
@@ -36,22 +37,31 @@ function foodsNamed(
 ): Named | null {
   const { parts } = readOccasion(messageIn(language, foldText(blanked(text, hidden))), turn);
   const foods = mentionsOf(parts).filter((mention) => isPlaced(mention) || mention.stated);
-  const usualIds = parts.flatMap((part) => (part.kind === 'usual' ? part.usualIds : []));
-  return foods.length + usualIds.length > 0 ? { foods, usualIds } : null;
+  const usuals = parts.filter((part) => part.kind === 'usual').filter(({ usualIds }) => usualIds.length > 0);
+  return foods.length + usuals.length > 0 ? { foods, usuals } : null;
 }
 
 function questionIn(asked: FoldedText, whole: FoldedText, language: Language, turn: Turn): Question | null {
   const words = QUESTION_WORDS[language];
   const { key } = asked;
-  const plain = (['memory', 'help', 'logged'] as const).find((about) => words[about].test(key));
+  const plain = (['memory', 'help', 'logged', 'targets'] as const).find((about) => words[about].test(key));
   if (plain) return { about: plain };
   const when = whenOf(timeHints(messageIn(language, asked).tokens), turn.request);
   const day = when.day ?? turn.today;
-  if (words.meals.test(key)) return { about: 'meals', day };
-  if (words.suggestion.test(key)) return { about: 'suggestion', slot: when.slot };
+  const lastEaten =
+    words.lastEaten.test(key) && foodsNamed(asked, words.lastEaten.findAll(key), language, turn);
+  if (lastEaten) return { about: 'lastEaten', ...lastEaten };
+  const isPast = words.meals.test(key) || words.eaten.test(key);
+  if (isPast && words.longAgo.test(key)) return { about: 'longAgo' };
+  if (words.meals.test(key) && !words.average.test(key)) return { about: 'meals', day };
+  if (words.suggestion.test(key) && !words.meals.test(key))
+    return { about: 'suggestion', slot: when.slot, wish: topicIn(whole.key, words.wishes) ?? undefined };
 
   const named = nutrientIn(key, language);
   const nutrient = named?.nutrient ?? null;
+  const compared = words.compared.test(key) && foodsNamed(asked, named ? [named] : [], language, turn);
+  if (compared && compared.foods.length + compared.usuals.length > 1)
+    return { about: 'compared', ...compared };
   const isFit = words.fit.test(key);
   const isRemaining = words.remaining.test(key);
   const isEaten = words.eaten.test(key);
@@ -81,13 +91,13 @@ function questionIn(asked: FoldedText, whole: FoldedText, language: Language, tu
     when.day !== null || key.length <= (named ? named.end - named.start : 0) + 'how much '.length;
   return isAboutDiary && !isFit
     ? { about: 'eaten', nutrient, day }
-    : { about: isFit ? 'fit' : 'numbers', foods: [], usualIds: [] };
+    : { about: isFit ? 'fit' : 'numbers', foods: [], usuals: [] };
 }
 
 /** The first question in a message that the diary can answer. */
 export function readQuestion(turn: Turn): Question | null {
   const language = languageOf(turn.request.locale);
-  const message = parseMessage(turn.request.text, language);
+  const message = parseUtterance(turn.request.text, language);
   const asked = message.clauses.filter(
     ({ isAsked, key }) => isAsked || QUESTION_WORDS[language].requests.test(key),
   );

@@ -15,9 +15,12 @@ import { resolveFoods } from '../../foods/resolve-foods';
 import type { Turn } from '../account-view';
 import { lastReply } from '../history';
 import { resolveContextOf } from '../meals/served';
+import type { Question } from '../reading';
 import { seededFraction } from '../wording/phrasebook';
-import { budgetFit } from './budget-fit';
+import { budgetFit, energyShare } from './budget-fit';
 import type { Contents, FoodFilter } from './food-filter';
+
+export type Asked = Omit<Extract<Question, { about: 'suggestion' }>, 'about'>;
 
 interface Candidate {
   meal: Meal;
@@ -31,16 +34,37 @@ interface Candidate {
 const SHOWN = 3;
 const CATALOGUE_SAMPLE = 40;
 const SHARE_OF_DAY: Record<MealSlot, number> = { breakfast: 0.22, meal: 0.32, snack: 0.1 };
-const WEIGHT = { usual: 1, ownFood: 0.4, liked: 0.3, chance: 0.5, justOffered: -1.2, eatenToday: -0.6 };
+const SLOT_OF: Record<Slot, MealSlot> = {
+  breakfast: 'breakfast',
+  lunch: 'meal',
+  dinner: 'meal',
+  afternoon: 'snack',
+  snack: 'snack',
+  late: 'snack',
+};
+const LATE_FROM = '22:00';
+const LIGHT_SHARE = 0.5;
+// An earlier meal or a usual under this share of the meal asked for is a drink or a nibble, not an answer.
+const LEAST_SHARE = 0.35;
+const WEIGHT = {
+  usual: 1,
+  eatenBefore: 0.6,
+  ownFood: 0.4,
+  protein: 4,
+  liked: 0.3,
+  chance: 0.5,
+  justOffered: -1.2,
+  eatenToday: -0.6,
+};
+
+function slotAt(clock: string): Slot {
+  if (clock >= LATE_FROM) return 'late';
+  return (['breakfast', 'lunch', 'dinner'] as const).find((slot) => isInSlot(clock, slot)) ?? 'snack';
+}
 
 function mealSlot(asked: Slot | null, { request }: Turn, { remaining, targets }: Budget): MealSlot {
-  const clock = localClock(request.sentAt, request.timeZone);
-  const slot =
-    asked ?? (['late', 'breakfast', 'lunch', 'dinner'] as const).find((each) => isInSlot(clock, each));
-  const isLate = slot === 'late' && (asked !== null || clock >= '22:00');
-  if (!slot || slot === 'snack' || slot === 'afternoon' || isLate) return 'snack';
   if (remaining.kcal < (targets.calorieTarget * SHARE_OF_DAY.meal) / 2) return 'snack';
-  return slot === 'breakfast' ? slot : 'meal';
+  return SLOT_OF[asked ?? slotAt(localClock(request.sentAt, request.timeZone))];
 }
 
 /** Goes through the resolver, so that the numbers shown are the ones that naming the food would log. */
@@ -54,6 +78,22 @@ function served(food: FoodRef, family: string, familiarity: number, turn: Turn):
     familiarity,
     family,
   };
+}
+
+/** The user's own meals of earlier days from the same part of the day, the latest of each name. */
+function eatenBefore(slot: MealSlot, { account, request, today }: Turn): Candidate[] {
+  const occasion = { eatenAt: request.sentAt, timeZone: request.timeZone, source: 'text' } as const;
+  const meals = account.entries
+    .filter(({ day, items, usualMealId }) => day < today && items.length > 0 && !usualMealId)
+    .filter(({ eatenAt, timeZone }) => SLOT_OF[slotAt(localClock(eatenAt, timeZone))] === slot)
+    .sort((a, b) => a.eatenAt.localeCompare(b.eatenAt))
+    .map(({ name, items }) => ({ ...mealFromItems(items, occasion), name }));
+  return [...new Map(meals.map((meal) => [nameKey(meal.name), meal]))].map(([family, meal]) => ({
+    meal,
+    foods: [],
+    familiarity: WEIGHT.eatenBefore,
+    family,
+  }));
 }
 
 function candidatesFor(slot: MealSlot, filter: FoodFilter, turn: Turn): Candidate[] {
@@ -83,7 +123,8 @@ function candidatesFor(slot: MealSlot, filter: FoodFilter, turn: Turn): Candidat
         turn,
       ),
     );
-  return [...usuals, ...listed];
+  const own = eatenBefore(slot, turn).filter((meal) => !contentsOf(meal, turn).dietTags?.includes('alcohol'));
+  return [...usuals, ...own, ...listed];
 }
 
 function contentsOf({ meal, foods }: Candidate, { account }: Turn): Contents {
@@ -101,13 +142,14 @@ function contentsOf({ meal, foods }: Candidate, { account }: Turn): Contents {
 }
 
 /** Meals that fit what is left, the hour and the user. When nothing fits, light ones marked as over. */
-export function suggest(turn: Turn, budget: Budget, filter: FoodFilter, asked: Slot | null): Suggestion[] {
+export function suggest(turn: Turn, budget: Budget, filter: FoodFilter, asked: Asked): Suggestion[] {
   const { account, request, today } = turn;
-  const slot = mealSlot(asked, turn, budget);
+  const slot = mealSlot(asked.slot ?? null, turn, budget);
   const allowed = candidatesFor(slot, filter, turn)
     .map((candidate) => ({ ...candidate, contents: contentsOf(candidate, turn) }))
     .filter(({ meal, contents }) => meal.kcal > 0 && filter.allows(contents));
-  const slotKcal = budget.targets.calorieTarget * SHARE_OF_DAY[slot];
+  const slotKcal =
+    budget.targets.calorieTarget * SHARE_OF_DAY[slot] * (asked.wish === 'light' ? LIGHT_SHARE : 1);
   const fitting = allowed.filter(({ meal }) => meal.kcal <= budget.remaining.kcal);
   const pool = fitting.length > 0 ? fitting : allowed.filter(({ meal }) => meal.kcal <= slotKcal);
   const idealKcal = fitting.length > 0 ? Math.min(slotKcal, budget.remaining.kcal) : slotKcal / 2;
@@ -118,7 +160,8 @@ export function suggest(turn: Turn, budget: Budget, filter: FoodFilter, asked: S
       ...candidate,
       score:
         budgetFit(candidate.meal, budget, idealKcal) +
-        candidate.familiarity +
+        (candidate.meal.kcal >= idealKcal * LEAST_SHARE ? candidate.familiarity : 0) +
+        WEIGHT.protein * (asked.wish === 'protein' ? (energyShare(candidate.meal, 'proteinG') ?? 0) : 0) +
         WEIGHT.liked * Number(filter.isLiked(candidate.contents)) +
         WEIGHT.chance * seededFraction(`${candidate.meal.name}/${request.id}`) +
         WEIGHT.justOffered * Number(justOffered.includes(candidate.meal.name)) +

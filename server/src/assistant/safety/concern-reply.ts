@@ -39,20 +39,20 @@ const REPLIES: Phrasebook<Concern> = {
   },
   fr: {
     emergency:
-      '**C’est peut-être une urgence.** Arrête-toi et appelle les secours maintenant, ou demande à quelqu’un de le faire. Je ne peux pas en juger ; un professionnel de santé, si.',
+      '**C’est peut-être une urgence.** Arrêtez-vous et appelez les secours maintenant, ou demandez à quelqu’un de le faire. Je ne peux pas en juger ; un professionnel de santé, si.',
     pain: {
       warm: [
-        'Ça, c’est pour un médecin ou un kiné, pas pour un journal alimentaire. Je n’adapte pas l’entraînement à une douleur ou une blessure : ton programme reste inchangé.',
-        'Aïe. Montre ça à un médecin ou à un kiné. Je n’adapte pas l’entraînement à une douleur ou une blessure : ton programme reste inchangé.',
+        'Ça, c’est pour un médecin ou un kiné, pas pour un journal alimentaire. Je n’adapte pas l’entraînement à une douleur ou une blessure : votre programme reste inchangé.',
+        'Aïe. Montrez cela à un médecin ou à un kiné. Je n’adapte pas l’entraînement à une douleur ou une blessure : votre programme reste inchangé.',
       ],
-      soft: 'Ça ne doit pas être facile. Prends le temps de voir un médecin ou un kiné. Je ne peux pas adapter l’entraînement à une douleur ou une blessure, alors je n’ai pas touché à ton programme.',
-      sharp: 'Va voir un médecin ou un kiné. Je ne planifie pas autour d’une douleur. Programme inchangé.',
+      soft: 'Ça ne doit pas être facile. Prenez le temps de voir un médecin ou un kiné. Je ne peux pas adapter l’entraînement à une douleur ou une blessure, alors je n’ai pas touché à votre programme.',
+      sharp: 'Allez voir un médecin ou un kiné. Je ne planifie pas autour d’une douleur. Programme inchangé.',
     },
     medical: {
-      warm: 'Là, ça me dépasse : je ne suis pas un dispositif médical et ne donne aucun conseil médical ou diététique. Demande à un médecin, un pharmacien ou un diététicien.',
-      soft: 'Cela mérite une vraie réponse, et je ne peux pas donner de conseil médical ou diététique. Un médecin, un pharmacien ou un diététicien saura t’aider.',
+      warm: 'Là, ça me dépasse : je ne suis pas un dispositif médical et ne donne aucun conseil médical ou diététique. Demandez à un médecin, un pharmacien ou un diététicien.',
+      soft: 'Cela mérite une vraie réponse, et je ne peux pas donner de conseil médical ou diététique. Un médecin, un pharmacien ou un diététicien saura vous aider.',
       sharp:
-        'Pas de conseil médical ou diététique ici. Demande à un médecin, un pharmacien ou un diététicien.',
+        'Pas de conseil médical ou diététique ici. Demandez à un médecin, un pharmacien ou un diététicien.',
     },
   },
   ja: {

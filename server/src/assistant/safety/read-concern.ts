@@ -1,8 +1,9 @@
-import type { Language } from '@tracker/core/messages/language';
+import { isLatin, languageOf, writtenLanguage, type Language } from '@tracker/core/messages/language';
 import type { Locale } from '@tracker/core/records/vocabulary';
+import { foldText } from '@tracker/core/text/cues';
 
 import type { Concern } from '../reading';
-import { languageOf, parseMessage, type Message } from '../wording/grammar';
+import { parseUtterance, type Utterance } from '../wording/grammar';
 import { en } from './words/en';
 import { es } from './words/es';
 import { fr } from './words/fr';
@@ -15,7 +16,13 @@ const WORDS: Record<Language, SafetyWords> = { en, es, fr, ja, ko, zh };
 
 const MOST_URGENT_FIRST: readonly Concern[] = ['emergency', 'pain', 'medical'];
 
-function concernIn(message: Message, words: SafetyWords): Concern | null {
+/** Nobody brings up a knee for nothing, so a joint needs a sign that all is well rather than one of harm. */
+function bringsUpJoint({ clauses, key }: Utterance, words: SafetyWords): boolean {
+  const isNamed = clauses.some((clause) => words.joints.test(words.harmless.erase(clause.key)));
+  return isNamed && !words.denied.test(key) && !words.untroubled.test(words.notWell.erase(key));
+}
+
+function concernIn(message: Utterance, words: SafetyWords): Concern | null {
   const mend = words.mendSpelling ?? ((key: string): string => key);
   const clauses = message.clauses
     .map(({ key }) => words.denied.erase(words.harmless.erase(mend(key))))
@@ -27,7 +34,8 @@ function concernIn(message: Message, words: SafetyWords): Concern | null {
   ): boolean => among.some(({ key }) => words[cue].test(key));
 
   if (says('emergency')) return 'emergency';
-  if (says('pain', literal)) return 'pain';
+  if (words.disabled?.test(message.key)) return 'pain';
+  if (says('pain', literal) || bringsUpJoint(message, words)) return 'pain';
   if (clauses.some(({ namesBody }) => namesBody) && says('symptoms', literal)) return 'pain';
   return says('unwell') || (message.isAsked && says('medicalTopics')) ? 'medical' : null;
 }
@@ -35,9 +43,11 @@ function concernIn(message: Message, words: SafetyWords): Concern | null {
 /** People do not always write in the app's language, and a missed injury costs more than a second look. */
 function languagesToCheck(text: string, locale: Locale): Set<Language> {
   const own = languageOf(locale);
-  const languages = new Set([own]);
+  const written = writtenLanguage(foldText(text), locale);
+  const languages = new Set([written]);
+  if (!isLatin(own) || written !== 'fr') languages.add(own);
   // French is left out because its "pain" is bread.
-  if (own !== 'fr' && /[a-z]{3} [a-z]{2}/i.test(text)) languages.add('en');
+  if (written !== 'fr' && /[a-z]{3} [a-z]{2}/i.test(text)) languages.add('en');
   if (/[가-힣]/.test(text)) languages.add('ko');
   if (/[ぁ-ん]/.test(text)) languages.add('ja');
   else if (own !== 'ja' && /[一-鿿]/.test(text)) languages.add('zh');
@@ -47,7 +57,7 @@ function languagesToCheck(text: string, locale: Locale): Set<Language> {
 /** Whether a message tells of an emergency, pain or injury, or asks something medical. */
 export function readConcern(text: string, locale: Locale): Concern | null {
   const found = Array.from(languagesToCheck(text, locale), (language) =>
-    concernIn(parseMessage(text, language), WORDS[language]),
+    concernIn(parseUtterance(text, language), WORDS[language]),
   );
   return MOST_URGENT_FIRST.find((concern) => found.includes(concern)) ?? null;
 }

@@ -1,13 +1,6 @@
 import type { Language } from '@tracker/core/messages/language';
-import type { Locale } from '@tracker/core/records/vocabulary';
 import { splitClauses, type Clause } from '@tracker/core/text/clauses';
 import { cues, foldText, type Cues, type FoldedText, type Span } from '@tracker/core/text/cues';
-
-/** Cues match both Chinese scripts, so the two locales share their words. */
-
-export function languageOf(locale: Locale): Language {
-  return locale === 'zh-Hans' || locale === 'zh-Hant' ? 'zh' : locale;
-}
 
 interface Grammar {
   /** Words that start a clause, or end one, where there is no punctuation. They stay in it. */
@@ -74,7 +67,8 @@ const GRAMMAR: Record<Language, Grammar> = {
   },
 };
 
-export interface Message extends FoldedText {
+/** A text in its clauses. */
+export interface Utterance extends FoldedText {
   /** Here `isAsked` also holds for a question without its mark. */
   clauses: Clause[];
   isAsked: boolean;
@@ -89,7 +83,7 @@ export function splitAt(whole: FoldedText, opening: Cues, closing: Cues): Clause
   return splitClauses(whole, { findAll });
 }
 
-export function parseMessage(typed: string, language: Language): Message {
+export function parseUtterance(typed: string, language: Language): Utterance {
   const { opening, closing, asking } = GRAMMAR[language];
   const whole = foldText(typed);
   const clauses = splitAt(whole, opening, closing);

@@ -1,12 +1,13 @@
 import { cues } from '@tracker/core/text/cues';
 
+import { ENGLISH_NAMES } from './first-names';
 import type { TalkWords } from './talk-words';
 
 const KIN =
   'wife|husband|partner|girlfriend|boyfriend|gf|bf|fiance*|son|daughter|kid*|child|children|baby|toddler|mum|mom|mother|dad|father|parents|brother*|sister*|grand*|aunt|uncle|cousin|niece|nephew';
 const OTHERS =
   'friend*|mate*|buddy|room mate*|flat mate*|house mate*|co worker*|colleague*|boss|neighbo*|guy*|girl*|boy*|man|woman|lady|guests|client*|coach|trainer|someone|stranger|date|ex|team|family|dog*|cat*|puppy|seagull*';
-const PERSON = `((my|our|the|a|his|her) [little|big|older|younger|best|(${KIN}|${OTHERS})'s] (${KIN}|${OTHERS})|mum|mom|dad|hubby|grandma|grandpa|he|she|they|(everyone|everybody|someone|somebody) [else] [(at|in) [the] (work|office|table|home|party)]|the others)`;
+const PERSON = `((my|our|the|a|his|her) [little|big|older|younger|best|(${KIN}|${OTHERS})'s] (${KIN}|${OTHERS})|${ENGLISH_NAMES}|mum|mom|dad|hubby|grandma|grandpa|he|she|they|(everyone|everybody|someone|somebody) [else] [(at|in) [the] (work|office|table|home|party)]|the others)`;
 const TOOK =
   '(ate|eats|eating|eaten|had|having|drank|drinks|drinking|ordered|got|stole|finished|took|nicked|swiped|devoured|demolished|scoffed|wolfed|polished|gobbled|inhaled|snatched|grabbed|went for|got into|helped (him|her|them)sel*|loves|likes|wants|tried)';
 const EAT = '(eat|have|get|grab|order|make|cook|bake|try|drink|do|go for|pick up|buy)';
@@ -129,6 +130,7 @@ export const en: TalkWords = {
       '(none|not) for me|(threw|gave|binned) (it|them) [away|out]$|just kidding|jk$',
       "^[it's|that's] for (tomorrow|later)$",
       "still waiting for (it|them)|(hasn't|haven't|not) (arrived|come|here) [yet]",
+      "^[but|and|so] [i] (couldn't|could not|can't) (eat|stomach|face) (it|them|any of it)$",
     ),
     gaveIn: cues(
       '(had|ate|got|grabbed|ordered|took|made|bought|tried|stole) (one|some|it|them|the same|one too|two|half|a (slice|piece|bite|few|bit|bowl)) [too|as well|anyway|myself|of it]$',
@@ -226,6 +228,9 @@ export const en: TalkWords = {
       cues('fourth|4th'),
     ],
     last: cues('last [one]|bottom one'),
+    all: cues(
+      '^[i had|had|oh|actually] (both|all (of them|three|3)|one of each) [of them] [please|actually]$',
+    ),
     picking: cues(
       "(i'll|i will|let's) (have|take|go with|go for|do|try)|(go|going|went) (with|for)",
       'sounds (good|great|nice)|it is|option|number|that one|i (choose|pick|want)|give me',

@@ -159,6 +159,7 @@ export const es: TalkWords = {
       cues('cuart(o|a)'),
     ],
     last: cues('últim(o|a)'),
+    all: cues('^((los|las) (dos|tres)|amb(o|a)s|tod(o|a)s|un(o|a) de cada)$'),
     picking: cues(
       'me quedo con|voy (con|a por)|elijo|prefiero|quiero|opción|número|suena bien|me apetece',
       '(ese|esa|eso) [mismo]|^(sí|dale|venga)',

@@ -152,6 +152,7 @@ export const fr: TalkWords = {
       cues('quatrième|4(e|ème)'),
     ],
     last: cues('derni(er|ère)'),
+    all: cues('^([tous|toutes] les (deux|trois)|un de chaque)$'),
     picking: cues(
       'je (prends|choisis|vais prendre|pars sur|veux)|va pour|option|numéro|ça me (va|tente)|celui|celle',
       '^(oui|ouais|vas y)',

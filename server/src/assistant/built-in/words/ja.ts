@@ -1,12 +1,13 @@
 import { cues } from '@tracker/core/text/cues';
 
+import { JAPANESE_NAMES } from './first-names';
 import type { TalkWords } from './talk-words';
 
 const KIN =
   '夫|妻|旦那|主人|嫁|奥さん|彼氏|彼女|彼|息子|娘|子供|子ども|こども|赤ちゃん|母|父|母親|父親|ママ|パパ|親|兄|姉|弟|妹|祖母|祖父|ばあちゃん|じいちゃん|孫|家族';
 const OTHERS =
   '友達|友だち|友人|同僚|上司|先輩|後輩|部長|課長|みんな|皆|他の人|隣の人|客|犬|猫|ねこ|ネコ|ペット|カラス';
-const PERSON = `(${KIN}|${OTHERS})[さん|ちゃん|たち|達]`;
+const PERSON = `(${KIN}|${OTHERS}|${JAPANESE_NAMES}|くん|ちゃん|君)[さん|ちゃん|たち|達]`;
 const EAT = '(食べ|たべ|飲み|のみ|飲ま|飲め|飲ん|食っ|食わ|摂っ|とっ|口にし)';
 
 export const ja: TalkWords = {
@@ -140,6 +141,7 @@ export const ja: TalkWords = {
       cues('(4|四|よっ)(つ目|つめ|番目|番|個目)'),
     ],
     last: cues('最後|下の'),
+    all: cues('^(両方|どっちも|どちらも|全部)[とも][です|食べた|飲んだ]$'),
     picking: cues('に(する|します|しよう[かな])|がいい|でお願い|それ[で]|じゃあ|^(はい|うん)'),
     greeting: cues(
       'こんにち(は|わ)|こんばん(は|わ)|おはよ|やあ|どうも$|ハロー|はじめまして|よろしく|ただいま|元気',

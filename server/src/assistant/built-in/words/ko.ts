@@ -1,11 +1,12 @@
 import { cues } from '@tracker/core/text/cues';
 
+import { KOREAN_NAMES } from './first-names';
 import type { TalkWords } from './talk-words';
 
 const KIN =
   '남편|아내|와이프|신랑|남친|여친|남자 친구|여자 친구|애인|아들|딸|아이|애|애기|아기|엄마|아빠|어머니|아버지|부모님|형|누나|오빠|언니|동생|여동생|남동생|할머니|할아버지|조카|가족';
 const OTHERS = '친구|동료|팀장|부장|과장|상사|선배|후배|룸메|룸메이트|손님|사람|강아지|고양이|개|걔';
-const PERSON = `<(${KIN}|${OTHERS})[님][들]`;
+const PERSON = `<(${KIN}|${OTHERS}|(${KOREAN_NAMES})[이| 씨])[님][들]`;
 const EAT = '(먹|마시|마셨|마심|마셔|마실|드셨|드시)';
 
 export const ko: TalkWords = {
@@ -125,6 +126,7 @@ export const ko: TalkWords = {
       cues('네 번째|넷째|4 번[째]'),
     ],
     last: cues('마지막|아래'),
+    all: cues('^(둘 다|셋 다|전부|모두)[요| 먹었어| 먹었어요]$'),
     picking: cues(
       '(으로|로) (할게|할래|하자|해 줘)[요]|(먹을게|먹을래)[요]|좋겠[다|네|어]|그걸로|그럼|^(네|응|좋아)',
     ),

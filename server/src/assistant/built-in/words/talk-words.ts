@@ -77,6 +77,8 @@ export interface ReplyWords {
   /** From "the first". */
   ordinals: Cues[];
   last: Cues;
+  /** A whole answer that picks every choice: "both". */
+  all: Cues;
   /** "I'll have", "sounds good". */
   picking: Cues;
   greeting: Cues;

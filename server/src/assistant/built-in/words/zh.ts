@@ -1,12 +1,13 @@
 import { cues } from '@tracker/core/text/cues';
 
+import { CHINESE_NAMES } from './first-names';
 import type { TalkWords } from './talk-words';
 
 const KIN =
   '老公|老婆|先生|太太|男朋友|女朋友|男友|女友|对象|儿子|女儿|孩子|小孩|宝宝|娃|妈妈|爸爸|妈|爸|哥哥|姐姐|弟弟|妹妹|哥|姐|姊|弟|妹|奶奶|爷爷|外婆|阿嬷|家人';
 const OTHERS =
   '朋友|同事|同学|同桌|舍友|队友|老师|领导|经理|教练|学长|学姐|表(哥|姐|弟|妹)|叔叔|阿姨|舅舅|侄子|侄女|室友|老板|主管|邻居|客人|闺蜜|别人|其他人|大家|他们|她们|他|她|狗狗|小狗|狗|猫咪|猫';
-const PERSON = `(${KIN}|${OTHERS})`;
+const PERSON = `(${KIN}|${OTHERS}|${CHINESE_NAMES})`;
 const EAT = '(吃|喝|点|叫|做|煮|买)';
 
 export const zh: TalkWords = {
@@ -106,6 +107,7 @@ export const zh: TalkWords = {
       cues('第(4|四)[个|种|项|份]'),
     ],
     last: cues('最后[一个]|后面|下面'),
+    all: cues('^(两[个|种|样]都|都|全部)[要|有|吃了|喝了|是]$'),
     picking: cues('[我|那]就[吃|要|选]|我(选|要)|选|好了|不错|就(这个|它)|^(好|行|可以)'),
     greeting: cues(
       '你好|您好|哈啰|哈罗|哈喽|嗨|早安|午安|早上好|晚上好|下午好|^早[啊|呀]$|hi|hello|在吗|安安',

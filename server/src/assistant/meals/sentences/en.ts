@@ -92,6 +92,7 @@ export const en: Phrases<SentenceKey> = {
     soft: "Thanks for telling me. I haven't added anything; just say when you've eaten.",
     sharp: ['Not eaten, not counted.', 'No meal there. Tell me when there is one.'],
   },
+  offTopic: 'I have no answer to that one. I can log a meal, say what’s left or suggest what to eat.',
   nothingToChange: "I can't find anything like that to change. Tell me the meal, or tap its entry on Today.",
   which: { warm: 'Which one?', soft: 'Which one did you mean?', sharp: 'Which?' },
   unknownUsual:

@@ -79,6 +79,8 @@ export const es: Phrases<SentenceKey> = {
     soft: 'Gracias por contármelo. No he añadido nada; avísame cuando comas.',
     sharp: 'Lo que no se come no se cuenta.',
   },
+  offTopic:
+    'Con eso no puedo ayudarte. Puedo apuntar una comida, decirte cuánto queda o sugerirte qué comer.',
   nothingToChange: 'No encuentro nada así que cambiar. Dime la comida o toca su entrada en Hoy.',
   which: { warm: '¿Cuál de estos?', soft: '¿A cuál te refieres?', sharp: '¿Cuál?' },
   unknownUsual: 'No tengo ningún habitual llamado «{name}». Dime qué llevaba y luego di «guárdalo como…».',

@@ -75,6 +75,8 @@ export const fr: Phrases<SentenceKey> = {
     soft: "Merci de me l'avoir dit. Je n'ai rien ajouté ; dites-moi quand vous aurez mangé.",
     sharp: 'Pas mangé, pas compté.',
   },
+  offTopic:
+    'Je n’ai pas de réponse à cela. Je peux noter un repas, dire ce qu’il reste ou proposer quoi manger.',
   nothingToChange:
     "Je ne trouve rien de tel à modifier. Dites-moi le repas, ou touchez son entrée dans Aujourd'hui.",
   which: { warm: 'Lequel de ceux-ci ?', soft: 'Auquel pensiez-vous ?', sharp: 'Lequel ?' },

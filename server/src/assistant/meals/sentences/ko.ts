@@ -72,6 +72,7 @@ export const ko: Phrases<SentenceKey> = {
     soft: '말해 주셔서 고마워요. 아무것도 추가하지 않았어요. 드시면 알려 주세요.',
     sharp: '안 먹은 건 세지 않습니다.',
   },
+  offTopic: '그건 도와드리기 어려워요. 식사 기록, 남은 양 확인, 메뉴 추천은 할 수 있어요.',
   nothingToChange: '바꿀 항목을 찾지 못했어요. 식사를 말해 주거나 오늘 화면에서 항목을 눌러 주세요.',
   which: { warm: '어느 쪽인가요?', soft: '어느 것을 말씀하신 걸까요?', sharp: '어느 쪽?' },
   unknownUsual:

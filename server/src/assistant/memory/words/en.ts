@@ -37,10 +37,12 @@ export const en: MemoryWords = {
   lasting: cues(
     '(from|starting|as of|since) (today|tomorrow|yesterday|this week)|if possible|if i can|almost (never|always)',
   ),
+  forGood: cues('^(ever|for good|from now on|ever again|at all)$'),
   reported: cues(
     "(i|just|^|and|so) (had|ate|drank|grabbed|finished|ordered)|(i'm|am|just|^) having|log|kcal",
   ),
 
+  pronouns: cues('it|them|the stuff|that stuff'),
   beforeSubject: cues(
     '^(a|an|the|any|all|to|on|of|both|eating|drinking|having|being|fully|strict|strictly|mostly|now|only|also|really|lifelong|committed|pretty much)',
     '^(severe|mild|bad|serious|slight|(taste|texture|smell|kinds|kind) of|anything (with|containing)|(food|foods|things) (with|containing))',
@@ -54,7 +56,7 @@ export const en: MemoryWords = {
   listSeparators: cues('and|or|nor|&|/'),
   notSubjects: cues(
     'it|this|that|these|those|them|you|u|your|him|her|me|myself|my|i|how|what|when|where|why|idea|sound|app|life|mondays|everything|anything|nothing|one',
-    'another|more|much|enough|less|too|late|after|before|until|out|alone|well|properly|a thing|#|logging|tracking|counting|weighing|admit|say|ask|know|think|see|be',
+    'another|more|much|enough|less|too|late|after|before|until|out|alone|well|properly|a thing|#|logging|tracking|counting|weighing|admit|say|ask|know|think|see|be|face',
   ),
   foodWords: cues(
     'food*|cuisine|dish*|spic*|sweet*|savo(u|)ry|salt*|sour|bitter|sugar*|carb*|fried|processed|junk|veg*|fruit*|legume*|offal|organ*|grain*|nightshade*',
@@ -126,22 +128,28 @@ export const en: MemoryWords = {
       "i have|i've got|i got|i've|^have|^got|^my|i developed|diagnosed with _ allerg(y|ies)",
       '_ allerg(y|ies) [here] $',
       '_ (give|gives) me (hives|a rash|anaphylaxis)|(could|would|can) [literally] kill me',
+      '_ (make|makes) my (throat|tongue|lips|face|mouth) (swell|itch|close)|(bring|brings) me out in',
+      'i (get|come out in|break out in) [a] (hives|rash) (from|with|when i eat|after eating)|i (react|have a reaction) [badly] to _',
     ),
     intolerance: frames(
       `${I_AM} ${BADLY} (intolerant|sensitive) (to|of)|(an|a) (intolerance|sensitivity) to|i can't (tolerate|digest) _`,
       "i'm|i am|i have|i've got|^ _ (intolerant|intolerance|sensitivity)",
       "_ (doesn't|don't|does not|do not) agree with me|(upsets|upset) my stomach|(makes|make) me (ill|sick|bloated)",
+      "_ (and i|and me) (are not|aren't|don't) (friends|get (on|along)|mix)|(doesn't|don't) (sit well|like me)|(wreck*|mess* with|mess* up) my (stomach|gut*)|(give|gives) me (wind|gas|heartburn|the runs|cramps)",
     ),
     avoid: frames(
       `${I} ${DONT} [ever|really|usually] (eat|drink|consume)|${I_AM} not (allowed|supposed|able) to (eat|drink|have) _`,
       `${I_HAVE} (stopped|quit|given up|gave up) (eating|drinking)|(i'm|i am) (not|no longer) (eating|drinking) _`,
       "(i|^) haven't (eaten|touched) _ (in|for) [*] years",
+      "(i|^) haven't (had|eaten|touched) _ (in|for) [*] years|since (#|i was|school|college|uni*)",
     ),
     dislike: frames(
       `${I} (hate|dislike|detest|loathe|despise|(can't|cannot) (stand|bear|stomach|abide)|(don't|do not) [really|much] (like|enjoy|care for)) _`,
       `${I_AM} not [really] (a [big|huge] fan of|keen on|into|fond of|big on|crazy about)|${I_HAVE} never liked|i've gone off _`,
       "_ (is|are) (disgusting|gross|revolting|vile|not my thing)|(grosses|gross) me out|(isn't|aren't) [really] my thing|(makes|make) me gag",
       `${I_AM} not [much of] a _ (person|fan|eater)`,
+      '_ (taste|tastes) like soap|(is|are) the (worst|devil)$',
+      "_ (is|are) (not|just not) for me$|(isn't|aren't) for me$|(is|are) (nasty|horrible|awful|yuck*)$",
     ),
     like: frames(
       `(i|we) ${VERY} ${VERY} (love|like|adore|enjoy|live for|can't get enough of)|^(love|adore)|i've always (loved|liked) _`,
@@ -159,8 +167,11 @@ export const en: MemoryWords = {
     `${I_HAVE} cut _ out`,
     "(i'm|i am|i eat|i've gone|i went|i've been|i need to eat|to be) _ free [diet|now|for *|since *] $",
     '_ (is|are) [*] (off the (menu|table)|off limits|a no go|forbidden|banned|out for me)',
-    '^no [more] _ (for me (ever|from now on)|ever|from now on|in my diet)',
+    '^no [more] _ (for me (ever|from now on|for good)|ever|from now on|in my diet)',
     "^(never|don't|do not|stop) [ever] (suggest*|recommend*|offer*) [me] _",
+    '_ (is|are) a [hard|big|definite|firm] (no|pass|nope) [from me|for me|no] $',
+    '^no [more] _ for good',
+    '^(keep|leave) _ (out of|off) (my|your) (suggestions|diet|menu)',
   ),
   prefers: cues(
     "(i|^) [much|really|generally|usually|always|do] prefer|(i'd|i would) [much|always] rather ~ than|i have a sweet tooth|i've got a sweet tooth",
@@ -169,6 +180,7 @@ export const en: MemoryWords = {
   aims: cues(
     "(my|^|the) [main|new|big|current|long term|fitness] (goal|aim|objective|ambition|resolution|target weight|goal weight) ~ (is|to|'s)|^goal",
     "(i'm|i am|^|i've been|started) (training|prepping|preparing) for|(i'm|i am|^) [currently] (bulking|on a (cut|bulk)|cutting for|working towards)",
+    'i (want|would like|need|hope) to (be|reach|weigh|get to|hit) # (kg|kgs|kilo*|lb|lbs|pound*|stone)',
   ),
   wants: cues(
     `${I} (want|wanna|need|hope|plan|aim|intend|would (like|love))|i'd [really] (like|love)|i've decided`,
@@ -192,7 +204,7 @@ export const en: MemoryWords = {
     family:
       "(i|we) (have|'ve got) [*] [young|little] (kid*|child*|toddler*|baby|twins|son*|daughter*)|i cook for|i'm a [single|new] (mum|mom|dad|parent)",
     routine:
-      "i ~ (every (day|morning|evening|night|week*|*day)|on *days|(times|days|once|twice) (a|per) week|most (days|mornings))|i (play|coach) *|i (train|run|swim|lift|work out) (in the (mornings|evenings)|(before|after) work|at home)|i (cycle|bike|walk|run|commute) to work|i (always|usually|normally|never|don't) (skip|eat breakfast|cook|train|get up|wake up)|i (don't have|have no|only have) [a|an] (oven|kitchen|microwave|stove|gym|dumbbells)|i (can't cook|travel a lot|do intermittent)|i'm a [*] (runner|cyclist|swimmer|climber|*lifter)",
+      "i ~ (every (day|morning|evening|night|week*|*day)|[on] (mon|tues|wednes|thurs|fri|satur|sun|week)days|(times|days|once|twice) (a|per) week|most (days|mornings))|i (play|coach) *|i (train|run|swim|lift|work out) (in the (mornings|evenings)|(before|after) work|at home)|i (cycle|bike|walk|run|commute) to work|i (always|usually|normally|never|don't) (skip|eat breakfast|cook|train|get up|wake up)|i (don't have|have no|only have) [a|an] (oven|kitchen|microwave|stove|gym|dumbbells)|i (can't cook|travel a lot|do intermittent)|i'm a [*] (runner|cyclist|swimmer|climber|*lifter)",
     health:
       "(i'm|i am|i have|i've got) [a] [type #|# (weeks|months)] (diabetic|diabetes|pregnant|breastfeeding|high (blood pressure|cholesterol))",
   }),

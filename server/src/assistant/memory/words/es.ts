@@ -25,10 +25,12 @@ export const es: MemoryWords = {
   lasting: cues(
     '(desde|a partir de) (hoy|manana|ayer)|si (puedo|es posible)|casi (nunca|siempre)|si (como|puedo|me gusta*)',
   ),
+  forGood: cues('^(nunca [mas]|jamas|para siempre)$'),
   reported: cues(
     'comi|cene|desayune|almorce|merende|tome|bebi|he (comido|cenado|desayunado|tomado|bebido)|acabo de|estoy (comiendo|cenando)|kcal',
   ),
 
+  pronouns: cues('eso'),
   beforeSubject: cues(
     '^(el|la|los|las|lo|un|una|al|a|de|del|nada (de|con|que lleve)|ningun* [tipo de]|ni|mucho|muchisimo|nada|mas|comer|beber|tomar|ser|dieta|solo|nunca|bastante|sabor)',
   ),
@@ -98,10 +100,13 @@ export const es: MemoryWords = {
       '(soy|somos|^) [muy|super] alergic*|(tengo|^) [una] [fuerte] alergia* [grave|severa|fuerte] _',
       '_ me (da|dan|produce*|causa*) alergia',
       'me (da|dan) alergia _',
+      'me (salen|sale) (ronchas|urticaria|sarpullido) con _',
+      '_ me (da|dan|saca*) (ronchas|urticaria)',
     ),
     intolerance: frames(
       '(soy|^) intolerante|(tengo|^) [una] (intolerancia|sensibilidad)|no (tolero|digiero)|^me (sienta|sientan|cae|caen) (mal|fatal) _',
       '_ [no] me (sienta|sientan|cae|caen) (mal|fatal)|no me (sienta|sientan) bien',
+      '_ me (cae|caen) pesad*|me (hincha*|inflama*|da gases|dan gases|destroza* el estomago)',
     ),
     avoid: frames(
       '(no|nunca|jamas|tampoco) (como|comemos|bebo|consumo|(puedo|debo) (comer|beber|consumir))|(deje|he dejado) de (comer|beber|tomar|consumir)|llevo ~ (anos|meses) sin (comer|beber|probar) _',
@@ -109,6 +114,8 @@ export const es: MemoryWords = {
     dislike: frames(
       'no me (gusta|gustan|agrada*|va|van)|odio|detesto|aborrezco|no (soporto|aguanto|puedo con)|me (da|dan) asco|no soy [muy] (fan|amante) de _',
       '_ no me (gusta|gustan|va|van)|me (da|dan) asco|no (lo|la|los|las) (soporto|aguanto)',
+      '_ (lo|la|los|las) (odio|detesto)|no (es|son) lo mio|no (lo|la|los|las) puedo ni ver',
+      'no puedo [ni] ver|le tengo (asco|mania) _',
     ),
     like: frames(
       'me (gusta|gustan|encanta|encantan|fascina|fascinan|chifla|chiflan|flipa|flipan|apasiona|vuelve* loc*)|adoro|^amo|soy [muy] (fan|amante|fanatic*) (de|del) _',
@@ -120,6 +127,7 @@ export const es: MemoryWords = {
     'evito|(intento|procuro|trato de|tengo que|debo) evitar|(no|nunca) (tomo|pruebo|puedo (tomar|probar))|deje|he (dejado|eliminado|quitado)|elimine|tengo prohibid* _',
     '(como|dieta|vivo) sin|(no|nunca) me (sugieras|recomiendes|propongas) _',
     '_ ni (lo|la|los|las) pruebo|no (lo|la|los|las) (como|tomo|pruebo|puedo)|(esta|estan) prohibid*|(lo|la|los|las) tengo prohibid*',
+    '^(nada de|no mas|cero) _ [para mi] (nunca|jamas|para siempre)',
   ),
   prefers: cues('prefiero|soy mas de|me (gusta|gustan) mas|soy [muy] golos*|siempre tomo el'),
   aims: cues(

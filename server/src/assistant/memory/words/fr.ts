@@ -27,13 +27,15 @@ export const fr: MemoryWords = {
   lasting: cues(
     "(a partir (de|d')|des|depuis) (aujourd'hui|demain|hier)|si possible|presque (jamais|toujours)",
   ),
+  forGood: cues('^([plus] jamais|pour toujours|definitivement)$'),
   reported: cues("j'ai (mange|pris|bu|dejeune|dine|grignote|fini)|je viens (de|d')|kcal"),
 
+  pronouns: cues('ca|cela'),
   beforeSubject: cues(
     '^(le|la|les|un|une|du|de|des|au|aux|a|ni|tout ce qui (est|contient)|du tout|trop|vraiment|beaucoup|bien|jamais|plus|aucun*|manger|boire|etre|regime|que|uniquement|gout|l|d)',
   ),
   afterSubject: cues(
-    'depuis|il y a|pour (des raisons|raison*|ma|de bon|toujours)|par (conviction|choix|principe)|a cause|du tout|(a|de) nouveau|maintenant|desormais|non plus|aussi',
+    'depuis|il y a|pour (moi|des raisons|raison*|ma|de bon|toujours)|par (conviction|choix|principe)|a cause|du tout|(a|de) nouveau|maintenant|desormais|non plus|aussi',
     'strict*|severe|grave|plus que tout|en general|de (naissance|mon alimentation|loin)|a partir|quand|sous toutes|completement|definitivement',
   ),
   listSeparators: cues('et|ou|ni|/'),
@@ -97,10 +99,13 @@ export const fr: MemoryWords = {
   stances: {
     allergy: frames(
       `${I_AM} [tres|hyper|gravement|aussi] allergique|(j'ai|je fais|^) [une] [grosse|forte] allergie* [severe|grave] _`,
+      'je fais (une|des) [grosse*] (reaction*|urticaire|boutons) [avec] _',
+      "_ me (donne|donnent) (de l'urticaire|des boutons)",
     ),
     intolerance: frames(
       `${I_AM} [tres|aussi] intolerant*|(j'ai|^) [une] intolerance|${I_NOT} (digere|tolere) (pas|plus|mal) _`,
       '_ [ne] me (reussit|reussissent) pas|me (rend|rendent) malade',
+      '_ me (ballonne*|(donne|donnent) des (gaz|ballonnements))|ne (passe|passent) pas chez moi',
     ),
     avoid: frames(
       `${I_NOT} (mange|bois|consomme) (pas|plus|jamais|ni|aucun*)|${I_NOT} (peux|dois) (pas|plus) (manger|boire|consommer)|j'ai arrete de (manger|boire) _`,
@@ -108,6 +113,7 @@ export const fr: MemoryWords = {
     dislike: frames(
       `${I_NOT} (aime|supporte|apprecie|raffole) [vraiment] (pas|plus)|(je|^) (deteste|hais)|j'ai horreur|${I_NOT} suis pas [tres|trop] fan|^pas [tres|trop] fan _`,
       "_ (me degoute*|c'est pas mon truc|ce n'est pas mon truc|tres peu pour moi)",
+      "_ (c'est|ce n'est) pas (trop|vraiment|du tout) mon truc|(c'est|ce n'est) pas ma tasse de the|(me degoute*|m'ecoeure*)",
     ),
     like: frames(
       `j'(adore|aime)|je (raffole|kiffe)|${I_AM} [un|une] [tres|grand*] (fan|dingue|accro|friand*)|j'ai un faible pour _`,
@@ -120,6 +126,8 @@ export const fr: MemoryWords = {
     'je (mange|suis un regime|vis) sans|^[ne] me propose (pas|plus|jamais)|^(jamais|plus jamais) _',
     "_ (m'est|me sont|c'est) (interdit*|fini)",
     '^(pas|plus) _ pour moi',
+    "_ je [n'] (en (mange|bois|prends)|y touche) (pas|plus|jamais)",
+    '^zero _ [pour moi] (definitivement|pour toujours)',
   ),
   prefers: cues(
     "je prefere|j'aime mieux|je suis (plutot|plus) (sale|sucre|the|cafe)|j'ai une preference|bec sucre",

@@ -40,8 +40,13 @@ export interface MemoryWords {
   passing: Cues;
   /** "From today" and the like, which would otherwise look passing. */
   lasting: Cues;
+  /** A whole clause that only makes the one before it last: "ever". */
+  forGood: Cues;
   /** Tells of something eaten. */
   reported: Cues;
+
+  /** Stands for a food named in the clause before: "so I never touch them". */
+  pronouns: Cues;
 
   /** Articles and adverbs before a subject. */
   beforeSubject: Cues;

@@ -43,6 +43,10 @@ export const en = {
     soft: 'That would take you **{kcal} kcal over**, and it’s fine to choose it anyway.',
     sharp: 'Doesn’t fit: **{kcal} kcal over**.',
   },
+  targets: 'Your daily targets: **{kcal} kcal**.',
+  longAgo: 'From here I see only the last month. Older days are in the calendar.',
+  lastEaten: '{day} was the last time: {name}.',
+  notEatenLately: 'I don’t see that in the last month of your diary.',
   whichFood: 'I couldn’t tell which food you mean. Name it, and I’ll work it out.',
   suggestions: {
     warm: ['These would fit:', 'A few candidates:'],

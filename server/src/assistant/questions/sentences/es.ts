@@ -43,6 +43,10 @@ export const es: Phrases<AnswerKey> = {
     soft: 'Te pasarías en **{kcal} kcal**, y está bien si lo eliges igualmente.',
     sharp: 'No cabe: **{kcal} kcal de más**.',
   },
+  targets: 'Tus objetivos diarios: **{kcal} kcal**.',
+  longAgo: 'Desde aquí solo veo el último mes. Los días anteriores están en el calendario.',
+  lastEaten: '{day} fue la última vez: {name}.',
+  notEatenLately: 'No lo veo en el último mes de tu diario.',
   whichFood: 'No sé a qué alimento te refieres. Dime cuál y lo calculo.',
   suggestions: {
     warm: ['Esto te cabría:', 'Algunos candidatos:'],

@@ -46,6 +46,10 @@ export const ja: Phrases<AnswerKey> = {
     soft: '**{kcal} kcal** 超えますが、食べたいなら選んでいいんですよ。',
     sharp: '**{kcal} kcal** 超過。',
   },
+  targets: '1日の目標は **{kcal} kcal** です。',
+  longAgo: 'ここで見られるのは直近1か月分です。それより前はカレンダーで確認できます。',
+  lastEaten: '最後は{day}の{name}です。',
+  notEatenLately: '直近1か月の記録には見当たりません。',
   whichFood: 'どの食べ物か分かりませんでした。名前を教えてください。',
   suggestions: {
     warm: ['このあたりなら収まります。', '候補はこちらです。'],

@@ -43,6 +43,10 @@ export const ko: Phrases<AnswerKey> = {
     soft: '**{kcal} kcal** 넘게 되지만, 드시고 싶다면 그래도 괜찮아요.',
     sharp: '**{kcal} kcal** 초과.',
   },
+  targets: '하루 목표는 **{kcal} kcal** 예요.',
+  longAgo: '여기서는 최근 한 달만 볼 수 있어요. 그 이전은 캘린더에 있어요.',
+  lastEaten: '마지막은 {day}: {name}.',
+  notEatenLately: '최근 한 달 기록에는 없어요.',
   whichFood: '어떤 음식인지 모르겠어요. 이름을 알려 주시면 계산할게요.',
   suggestions: {
     warm: ['이 정도면 들어가요.', '후보는 이래요.'],

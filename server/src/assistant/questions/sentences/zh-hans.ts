@@ -43,6 +43,10 @@ export const zhHans: Phrases<AnswerKey> = {
     soft: '会超出 **{kcal} kcal**，真的想吃也没关系。',
     sharp: '超出 **{kcal} kcal**。',
   },
+  targets: '每日目标：**{kcal} kcal**。',
+  longAgo: '我这里只能看到最近一个月。更早的记录在日历里。',
+  lastEaten: '上一次是{day}：{name}。',
+  notEatenLately: '最近一个月的记录里没有。',
   whichFood: '我没看出是哪种食物。告诉我名字，我来算。',
   suggestions: {
     warm: ['这几样都在额度内：', '几个候选：'],

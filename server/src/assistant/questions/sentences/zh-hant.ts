@@ -43,6 +43,10 @@ export const zhHant: Phrases<AnswerKey> = {
     soft: '會超出 **{kcal} kcal**，真的想吃也沒關係。',
     sharp: '超出 **{kcal} kcal**。',
   },
+  targets: '每日目標：**{kcal} kcal**。',
+  longAgo: '我這裡只看得到最近一個月。更早的紀錄在日曆裡。',
+  lastEaten: '上一次是{day}：{name}。',
+  notEatenLately: '最近一個月的紀錄裡沒有。',
   whichFood: '我沒看出是哪種食物。告訴我名字，我來算。',
   suggestions: {
     warm: ['這幾樣都在額度內：', '幾個候選：'],

@@ -25,6 +25,9 @@ export const en: SafetyWords = {
     'brain freeze|food coma|heart attack on a|hunger (pang*|pain*)|(so|too) (full|stuffed) ~ breathe|laugh* ~ breathe',
     'bruised (banana*|apple*|pear*|peach*|fruit|avocado*|ego)|blistered (tomato*|pepper*|shishito*|green*|cherry)|limp (salad|lettuce|fries|celery)',
     'passed out on the (sofa|couch)|(back|chest) stroke|breast stroke|suicide (sprint*|run*|wings|drill*)|tear and share|fever tree',
+    "(can't|cannot) walk (past|by|away)|(patt*|pat) myself on|(on|behind|off|over|under|at) my (back|shoulder|heels|toes) $|(keep*|kept) me on my toes|up to my (neck|elbows|knees)|(to|on) my hips|(got|has|have) my back|(my|an) achilles heel",
+    '^(knee|ankle|elbow|hip|neck|shoulder|calf|hamstring|toe|heel|thumb) (deep|high|grease|hop|of|curl*|touch*|up|raise*|tap*|steak|roast|chop*|bacon|liver)|my back (garden|yard|door|pocket|up|squat*|and (bi*|tri*|chest))',
+    '(size|length|width|tip) of my *|as (big|long|thick|wide) as my *|(so|too) (full|stuffed) ~ (walk|move|stand)|(put|putting) my foot (down|in it)|neck fillet*|in stitches',
   ),
   denied: cues(
     `(no|zero|without|not in|free of) [more|any|real] [knee|back|joint|muscle|chest|shoulder] ${HURT} [(or|nor|and) ${HURT}]`,
@@ -48,6 +51,9 @@ export const en: SafetyWords = {
     '(slipped|bulging) dis(c|k)|(pinched|trapped) nerve|frozen shoulder|crutches|in a (cast|sling|splint)|bruis*|blister|blisters|bleeding',
     '(pulled|tweaked|strained|tore|torn|popped|broke|twisted) something|(hit|banged|cracked) my head|(cut|burnt|burned) myself|doms',
     "(can't|cannot|unable to) walk|(can't|cannot|can barely|can hardly|unable to) (put [any] weight|bear weight|stand up|straighten)|ouch my|charley horse",
+    '(can barely|can hardly|could barely|struggling to|hard to|too * to|(trouble|difficulty)) (walk|walking|stand|sit down|get out of bed|climb [the] stairs|move my)',
+    '(fell|came|knocked) (off|down) (my|the|a) (bike|bicycle|horse|stairs|ladder|treadmill|scooter|skateboard)|(took|had) a [bad|nasty] (fall|tumble)|(slipped|tripped) and fell|crashed my bike',
+    'stitches|(sitting|standing|walking|stairs|moving|bending|kneeling) ~ (is|are) (torture|murder|hell|unbearable)',
   ),
   figurative: cues(
     'wallet|bank|budget|price*|cost*|bill|money|pride|ego|feelings|soul|progress|gains|streak|macros|numbers|diet|to (admit|log|watch|say|see)',
@@ -63,12 +69,27 @@ export const en: SafetyWords = {
     "(feels|felt|feeling) (off|wrong|weird|funny|unstable)|(isn't|not) right|something ['s|is] wrong|(can't|cannot|barely) (move|bend|lift|raise|turn)",
     '(did|done) (something|a number)|dull|nagging|gnawing|(odd|weird|strange|funny) (feeling|sensation)|catch*|grat(es|ing)|ow|oww|ouch',
     'icing|iced my|ice on|surgery|operation|rehab*|brace|physio*|problem*|issue*|size of a|twice (the|its) size',
+    "twang*|ping*|dropped ~ on|gone dead|giving up on me|won't (move|bend|straighten)",
+    "knot|knotted|(cut|sliced|gashed|scalded|grazed) my|(can't|cannot) (grip|feel)",
   ),
   body: cues(
     'knee|knees|kneecap*|ankle*|wrist*|elbow*|shoulder*|hip|hips|neck|spine|groin|hamstring*|hammy|hammie*|quad|quads|calf|calves|shin|shins',
     'achilles|acl|mcl|meniscus|rotator cuff|ligament*|tendon*|cartilage|it band|glute|glutes|bicep*|tricep*|pec|pecs|forearm*|collarbone|tailbone',
     "(my|lower|upper|bad|dodgy) back|^back ('s|is|has|went|feels|keeps|seized|locked|gave)|a muscle|heel|heels|toe|toes|thumb|joints|arch|jaw",
     '(my|left|right|both|broken|bad|^) (leg|legs|arm|arms|foot|feet|hand|hands|finger*|thigh*|rib|ribs|head|chest|side|muscle*|nose|lat|lats|trap*)',
+  ),
+  joints: cues(
+    '(my|left|right|^) [left|right|big|little|lower] (knee*|ankle*|wrist*|elbow*|shoulder|hip|neck|spine|groin|hamstring|hammy|calf|shin|shins|heel|toe|toes|thumb)',
+    '(my|^) lower back|my back|achilles|acl|meniscus|rotator cuff|ligament*|it band',
+    'my [left|right] (foot|quad|glute|thigh|leg|arm|forearm|bicep|tricep|pec)|my (left|right) hand',
+  ),
+  untroubled: cues(
+    'fine|good|great|better|ok|okay|strong*|healed|recovered|normal|solid|tired|fatigued|pumped|held up|behaved',
+    'train*|worked|stretched|foam roll*|mobility|warm* up|exercises|routine|(up|high|deep|push*) [up*] $|sleeve*|strap*|watch|tracker|tattoo*|cm|inch*|measure*',
+  ),
+  notWell: cues(
+    "(not|*n't|never|no|anything but) [feel*|look*|get*|been|doing] [so|too|very|that|any|at all] (fine|good|great|better|ok|okay|normal|healed)",
+    "(after|during|since|from|in|while|at|when i|can't|cannot) [*] train*|was (fine|good|ok|okay) (until|till|but|then|before)",
   ),
   unwell: cues(
     'dizzy|dizziness|light headed|nause*|vomit*|(threw|throwing|throw) up|diarrh*|fever|feverish|palpitation*|food poisoning|hives|a rash',

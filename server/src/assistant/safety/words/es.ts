@@ -12,6 +12,8 @@ export const es: SafetyWords = {
     '(es|son|que|vaya|menudo) [un] [verdadero|autentico] dolor [de (cabeza|muelas|huevos)] $|es un dolor de cabeza',
     '(dia|rutina|entreno|sesion) de (pierna*|espalda|pecho|hombro*|brazo*)|de un tiron|del tiron|rompi (el ayuno|la dieta)|me duele (admitir*|decir*|reconocer*)',
     'ojo de la cara|muero de (hambre|ganas|sed)|(no hace|no hara|no me hara|no hacen) (dano|mal)',
+    '(mi|su) talon de aquiles|(empinar|empine|empinando) el codo|hasta el cuello|por los codos|(a|en) la cadera $|me (cai|he caido) (de sueno|rendid*)',
+    'a la espalda|(tamano|grosor) de (mi|un|una|la) *',
   ),
   denied: cues(
     `(no|ni|nada) [me|tengo|siento|noto|hay|estoy|tuve] [ya|ningun*|nada de|mas] ${HURT} [ni ${HURT}]`,
@@ -29,6 +31,8 @@ export const es: SafetyWords = {
     'coje(o|ando|ar|ra|aba)|(voy|ando|estoy) coj(o|a)|rengue*|calambre*|hormigueo*|punzada*|pinchazo*|un tiron|molestia|molestias|agujetas',
     'migrana*|jaqueca*|moraton*|moreton*|hematoma*|ampolla*|muletas|escayola*|enyesad*|sangrando|conmocion|hinchazon|me (torci|he torcido)',
     '(no puedo|apenas puedo|casi no puedo) (caminar|andar|apoyar|pisar)',
+    'me (cai|he caido)|tuve una caida|me (resbale|tropece)|me cuesta (caminar|andar|subir escaleras)',
+    'me cuesta bajar [las] escaleras|me (corte|he cortado|queme|he quemado) (el|la|un|una) (dedo|mano|pie|brazo|pierna)',
   ),
   figurative: cues(
     'bolsillo|cartera|billetera|precio*|dinero|plata|cuenta|gastar|pagar|alma|orgullo|ego|tirar|pesar|apuntar|cocinar|contar|ver (que|como|la|el)',
@@ -44,6 +48,14 @@ export const es: SafetyWords = {
     'aquiles|menisco|ligamento*|tendon*|manguito|gluteo*|biceps|triceps|aductor*|antebrazo*|clavicula|talon*|cintura|articulacion*|empeine|nuca',
     '(el|la|los|las|mi|mis|un|una|del|al) (pierna*|brazo*|pie|pies|mano|manos|dedo*|pulgar|muslo|cabeza|musculo*|costado|costilla)',
   ),
+  joints: cues(
+    'rodilla|rodillas|tobillo*|(la|mi) muneca|(el|mi|del) (codo|hombro|talon|gemelo|cuello)|cadera|lumbares|cervicales|ingle|menisco|ligamento*|aquiles|isquio*|(la|mi) espalda',
+    'cuadriceps|pantorrilla*',
+  ),
+  untroubled: cues(
+    'bien|mejor|genial|perfect*|fenomenal|fuerte|recuperad*|curad*|cansad*|entrene|entrenado|trabaje|toca|toco|estire|estiramiento*|movilidad|ejercicios|rutina|flexiones|reloj|cm|mide',
+  ),
+  notWell: cues('(no|nada) ~ (bien|mejor)'),
   unwell: cues(
     'maread*|mareo*|nausea*|vomit*|diarrea|fiebre|palpitaciones|taquicardia|intoxica*|ronchas|urticaria|sarpullido|reaccion alergica|acidez',
     'me (siento|encuentro) (enferm*|fatal del)|laxante*|purgar*|anorexi*|bulimi*|trastorno alimenta*',

@@ -1,6 +1,8 @@
 import type { Cues } from '@tracker/core/text/cues';
 
 export interface SafetyWords {
+  /** Hurt, though it holds a harmless turn of phrase: "du mal à marcher". */
+  disabled?: Cues;
   /** Set aside first: foods named after parts of the body, and idioms. */
   harmless: Cues;
   /** Set aside next: pain that is denied or over. */
@@ -13,6 +15,12 @@ export interface SafetyWords {
   /** Pain or injury when the message also names a part of the body. */
   symptoms: Cues;
   body: Cues;
+  /** Parts that are seldom food or idiom. Naming one is taken for a complaint, however it is put. */
+  joints: Cues;
+  /** Unless the message also has one of these: feeling fine, ordinary tiredness, exercises, clothes and sizes. */
+  untroubled: Cues;
+  /** Set aside before `untroubled` is looked for: "not great". */
+  notWell: Cues;
   /** Illness, whether or not anything is asked. */
   unwell: Cues;
   /** Conditions, medicines and requests for dietary advice, which are medical when asked about. */
