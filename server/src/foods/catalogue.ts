@@ -71,5 +71,7 @@ export function localName(food: CatalogueFood, locale: Locale): string | undefin
 }
 
 export function portionOf(food: CatalogueFood, locale: Locale): number {
-  return food.portionIn?.[locale] ?? food.portion;
+  const base = catalogueFood(baseKeyOf(food));
+  const inherited = base?.portion === food.portion ? base.portionIn?.[locale] : undefined;
+  return food.portionIn?.[locale] ?? inherited ?? food.portion;
 }

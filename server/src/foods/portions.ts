@@ -75,11 +75,12 @@ function baseOf(food: CatalogueFood): CatalogueFood {
 }
 
 export function listedGrams(food: CatalogueFood, unit: HouseholdUnit, locale: Locale): number | undefined {
-  const own = food.units[`${unit}@${locale}`] ?? food.units[unit];
+  const local = `${unit}@${locale}` as const;
+  const { units } = food;
   // A variant of the same weight has its base's units. A dry or dried one does not.
-  return (
-    own ?? (food.variantOf && baseOf(food).portion === food.portion ? baseOf(food).units[unit] : undefined)
-  );
+  const base = baseOf(food).portion === food.portion ? baseOf(food).units : units;
+  const isAsBase = units[unit] === undefined || units[unit] === base[unit];
+  return units[local] ?? (isAsBase ? (base[local] ?? base[unit]) : units[unit]);
 }
 
 function densityOf(food: CatalogueFood | undefined): number {
@@ -137,7 +138,11 @@ function gramsOfSizedUnit(unit: HouseholdUnit, size: Size, food: CatalogueFood, 
   const isBag = unit === 'bag' || unit === 'packet';
   const isInRange = plain >= (small ?? medium ?? Infinity) && plain <= (large ?? medium ?? 0);
   const isNatural =
-    isServedIn || isBag || isPizza(food) || unit === 'serving' || (isInRange && !(unit in MILLILITRES));
+    isServedIn ||
+    isBag ||
+    isPizza(food) ||
+    unit === 'serving' ||
+    (isInRange && !(unit in MILLILITRES) && unit !== 'glass');
   // A listed box or pot is already the small, single-serving one.
   if ((unit === 'carton' || unit === 'pot') && (size === 'mini' || size === 'small')) return plain;
   return (isNatural ? food.units[size] : undefined) ?? plain * SIZE_FACTORS[size];

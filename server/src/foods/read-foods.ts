@@ -3,14 +3,16 @@ import type { Locale } from '@tracker/core/records/vocabulary';
 import { normaliseDigits } from '@tracker/core/text/numbers';
 
 import type { FoodMention } from './mention';
-import { readInContext, withoutRepeats } from './reader/context';
+import { withCarriedUnits } from './reader/carried-units';
+import { readInContext } from './reader/context';
 import { courseMentions, type Source } from './reader/course-mentions';
 import { coursesOf, type Course } from './reader/courses';
-import { joinDescriptions } from './reader/descriptions';
+import { joinDescriptions, withoutLikenesses } from './reader/descriptions';
 import { joinFillings } from './reader/fillings';
 import { foldNumbers } from './reader/fold-numbers';
 import { gatherPhrases, type FoodPhrase } from './reader/gather-phrases';
 import { phrasesOf } from './reader/phrases';
+import { withoutRepeats } from './reader/repeats';
 import { shareFigure } from './reader/shared-figure';
 import { textOf } from './reader/token';
 import { tokenise } from './reader/tokenise';
@@ -43,7 +45,11 @@ export function readFoods(typed: string, locale: Locale, ownFoods: readonly Food
   const { tokens, lexicon } = tokenise(text, locale, ownFoods);
   const { language } = lexicon;
   const phrases = gatherPhrases(
-    joinDescriptions(phrasesOf(foldNumbers(tokens), language), language, text),
+    joinDescriptions(
+      phrasesOf(withoutLikenesses(withCarriedUnits(foldNumbers(tokens), language)), language),
+      language,
+      text,
+    ),
     language,
     text,
   );

@@ -4,6 +4,8 @@ import { baseKeyOf, type CatalogueFood } from '../catalogue';
 import { hasPart, isAlreadyIn } from '../dish-parts';
 import { isKind } from '../food-kinds';
 import type { FoodMention } from '../mention';
+import { weigh } from '../portions';
+import { amountOf } from './amounts';
 import type { FoodPhrase } from './gather-phrases';
 import type { Language } from './language';
 import type { Lexicon } from './lexicon';
@@ -20,6 +22,13 @@ export interface Course {
   parts: CoursePart[];
 }
 
+const COOKING_FATS = /(oil|butter|margarine|ghee|lard|tallow|shortening|spray)/;
+const LEAST_SHARE_OF_DISH = 0.4;
+const LEAST_DISH_GRAMS = 60;
+const MOST_TOPPING_PORTIONS = 2;
+// In 100 g. A porridge below this has its milk in it already.
+const MADE_UP_KCAL = 200;
+
 export function headFood({ tokens }: FoodPhrase, language: Language): CatalogueFood | undefined {
   return only(tokens, 'food').at(language.headFirst ? 0 : -1)?.listed;
 }
@@ -31,6 +40,20 @@ export function isBare({ tokens, later }: FoodPhrase): boolean {
 
 function isTopping(food: CatalogueFood | undefined): boolean {
   return isKind(food, 'seasoning', 'fat', 'cheese') || (food !== undefined && baseKeyOf(food) === 'milk');
+}
+
+/** Nobody measures meat alone by the cup: "a cup of beef, rice and vegetables" is one mixture. */
+function isInSameCup(phrase: FoodPhrase, { main, parts }: Course, language: Language): boolean {
+  const isCupful = only(main?.tokens ?? [], 'unit').some(({ unit }) => unit === 'cup');
+  const isListed = phrase.joiner === 'and' || (phrase.joiner === 'comma' && phrase.closers.includes('and'));
+  return (
+    isCupful &&
+    isListed &&
+    isBare(phrase) &&
+    parts.every(({ role }) => role === 'ingredient') &&
+    isKind(main && headFood(main, language), 'protein') &&
+    isKind(headFood(phrase, language), 'starch', 'vegetable')
+  );
 }
 
 function roleOf(phrase: FoodPhrase, course: Course | undefined, lexicon: Lexicon): FoodMention['role'] {
@@ -60,17 +83,31 @@ function roleOf(phrase: FoodPhrase, course: Course | undefined, lexicon: Lexicon
     (joiner === 'with' && dish && food && hasPart(dish, food));
   // A side with an amount of its own can have its own additions: "with 190 g of potatoes in butter".
   const isSide = food && !isTopping(food) && !isInDish && only(tokens, 'number', 'unit').length > 0;
+  // "150 g de merluza con judías" weighs the fish alone.
+  const isBesideWeighed =
+    language.headFirst &&
+    joiner === 'with' &&
+    !isBare(course.main) &&
+    isKind(dish, 'protein', 'starch', 'vegetable') &&
+    isKind(food, 'protein', 'vegetable');
+  if (isBesideWeighed) return 'main';
   if (isServedApart || isSide) return 'main';
   const isCookingFat =
     joiner === 'with' &&
     isKind(food, 'fat') &&
-    (isKind(dish, 'protein', 'vegetable') || dish?.group === 'eggs');
+    COOKING_FATS.test(food?.key ?? '') &&
+    (isKind(dish, 'vegetable') ||
+      dish?.group === 'eggs' ||
+      (isKind(dish, 'protein') && food?.key !== 'butter'));
   if (joiner === 'cookedIn' || joiner === 'madeOf' || (isCookingFat && isBare(phrase))) return 'ingredient';
   if (joiner === 'with' || joiner === 'on')
     return food?.key === 'water' && !isBare(phrase) ? 'main' : 'addition';
   const hasOwnArticle =
     tokens.some((token) => is(token, 'article')) && !tokens.some((token) => is(token, 'unit'));
-  const listsFillings = isFilledDish && isKind(food, 'protein', 'cheese', 'vegetable', 'seasoning', 'fat');
+  const listsFillings =
+    (isFilledDish && isKind(food, 'protein', 'cheese', 'vegetable', 'seasoning', 'fat')) ||
+    (dish && food && isAlreadyIn(dish, food));
+  if (!hasOwnArticle && isInSameCup(phrase, course, language)) return 'ingredient';
   if (
     (joiner === 'and' || (joiner === 'comma' && listsFillings)) &&
     lastRole &&
@@ -109,19 +146,28 @@ function isAlternative(phrase: FoodPhrase, course: Course, language: Language): 
   return other?.closers[0] === 'or' && group !== undefined && group === headFood(other, language)?.group;
 }
 
+/** Whether a weight after a dish's last part is the whole dish's, as it is when too much for that part. */
+function weighsDish(dish: CatalogueFood, { phrase, role }: CoursePart, language: Language): boolean {
+  const [part, amount] = [headFood(phrase, language), amountOf(phrase.later)];
+  if (!amount || !isMeasured(amount.unit) || phrase.hasLooseFigure) return false;
+  if (role === 'without') return true;
+  const grams = weigh(amount, { listed: part, ownPortion: null, locale: language.locale }).grams ?? 0;
+  if (!part || grams < Math.min(dish.portion * LEAST_SHARE_OF_DISH, LEAST_DISH_GRAMS)) return false;
+  if (isKind(part, 'drink')) return isKind(dish, 'drink') || dish.per100g.kcal < MADE_UP_KCAL;
+  if (role === 'ingredient' || phrase.joiner === 'on' || isAlreadyIn(dish, part)) return true;
+  if (isTopping(part)) return grams > (part.addOn ?? part.portion) * MOST_TOPPING_PORTIONS;
+  return isKind(dish, 'filled', 'dish') && isKind(part, 'protein', 'vegetable');
+}
+
 /** In "a taco with beef and lettuce, weighing 102 g" the weight is the taco's. */
 function withTrailingWeight(course: Course, language: Language): Course {
   const { main, parts } = course;
-  const last = parts.at(-1);
-  if (!main || !last || !isBare(main) || !isKind(headFood(main, language), 'filled', 'dish')) return course;
-  const isWeightApart = only(last.phrase.later, 'unit').some(({ unit }) => isMeasured(unit));
+  const [last, dish] = [parts.at(-1), main && headFood(main, language)];
+  if (!main || !last || !dish || !weighsDish(dish, last, language)) return course;
+  const own = amountOf([...main.tokens, ...main.later]);
   const bare = { ...last.phrase, later: [] };
-  if (
-    !isWeightApart ||
-    last.phrase.hasLooseFigure ||
-    ![...parts.slice(0, -1).map((part) => part.phrase), bare].every(isBare)
-  )
-    return course;
+  const others = [...parts.slice(0, -1).map((part) => part.phrase), bare];
+  if (isMeasured(own?.unit ?? null) || !others.every(isBare)) return course;
   return {
     main: { ...main, later: [...main.later, ...last.phrase.later] },
     parts: [...parts.slice(0, -1), { ...last, phrase: bare }],

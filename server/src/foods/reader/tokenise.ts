@@ -27,7 +27,15 @@ interface Attempt {
 
 // Below this share of foreign words, no other language is tried.
 const FOREIGN_SHARE = 0.2;
-const NOUN_OPENERS: readonly Token['role'][] = ['article', 'number', 'determiner', 'eat', 'have', 'link'];
+const NOUN_OPENERS: readonly Token['role'][] = [
+  'article',
+  'number',
+  'size',
+  'determiner',
+  'eat',
+  'have',
+  'link',
+];
 
 function isFoodMeaning(meaning: Meaning | undefined): boolean {
   return meaning?.role === 'food' || meaning?.role === 'own';

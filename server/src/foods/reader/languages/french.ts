@@ -121,7 +121,7 @@ export const FRENCH: Language = {
     bite: 'bouchée',
     leaf: 'feuille',
     clove: 'gousse',
-    wedge: 'quartier',
+    wedge: 'quartier, morceau, bout',
     square: 'carré, carreau',
     splash: 'nuage, trait, goutte, gorgée, soupçon, larme, fond de',
   },

@@ -145,7 +145,7 @@ export const SPANISH: Language = {
     bite: 'bocado, mordisco',
     leaf: 'hoja',
     clove: 'diente',
-    wedge: 'cuña, gajo, triángulo, porción',
+    wedge: 'cuña, gajo, triángulo, porción, trozo, pedazo, cacho',
     square: 'onza, cuadrito, cuadradito, cuadro',
     splash: 'chorrito, chorro, chorreón, hilo de, sorbo, gota de',
   },
