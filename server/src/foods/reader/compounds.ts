@@ -25,7 +25,7 @@ const GENERAL_KEYS = new Set([
   ],
   ...['soft-drink', 'juice', 'beer', 'wine', 'cocktail', 'coffee', 'tea', 'candy', 'cookie', 'crackers'],
   ...['sandwich', 'soup', 'sausage', 'oil', 'sweetener', 'mushrooms', 'hamburger', 'pastry'],
-  ...['ham', 'pork', 'dip', 'zucchini', 'cake', 'pudding', 'stew', 'salad', 'yogurt'],
+  ...['ham', 'pork', 'dip', 'zucchini', 'cake', 'pudding', 'stew', 'salad', 'yogurt', 'potato', 'rice'],
 ]);
 
 /** Words for a cut or a shape, which are beef or chicken only when nothing else is said. */
@@ -65,6 +65,7 @@ function clearlyDescribes(describing: CatalogueFood, head: CatalogueFood): boole
 function usuallyDescribes(describing: CatalogueFood, head: CatalogueFood): boolean {
   if (kindOf(describing) === kindOf(head)) return (describing.group === 'eggs') === (head.group === 'eggs');
   if (isKind(describing, 'filled') && /^(tortilla|bun)/.test(head.key)) return true;
+  if (describing.key === 'sandwich' && isKind(head, 'bread', 'protein', 'cheese')) return true;
   if (isKind(describing, 'filled', 'dish', 'bread'))
     return isKind(head, 'filled', 'dish', 'treat', 'seasoning', 'fat', 'cereal');
   return !(describing.group === 'eggs' && isKind(head, 'bread'));
@@ -74,6 +75,8 @@ function usuallyDescribes(describing: CatalogueFood, head: CatalogueFood): boole
 function makesOneWord(describing: CatalogueFood, head: CatalogueFood): boolean {
   if (/^(pizza|hamburger|sandwich)$/.test(head.key)) return true;
   if (isKind(describing, 'dish', 'filled')) return isKind(head, 'dish', 'treat', 'bread', 'seasoning', 'fat');
+  if (describing.key.startsWith('rice')) return isKind(head, 'bread', 'treat', 'starch', 'cereal');
+  if (isKind(describing, 'protein', 'bread') && isKind(head, 'drink')) return false;
   return describing.group !== 'grains' || !isKind(head, 'drink', 'filled');
 }
 

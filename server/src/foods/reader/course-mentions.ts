@@ -12,6 +12,7 @@ import type { Language } from './language';
 import { writtenOf, type Lexicon } from './lexicon';
 import { is, only, textOf, type Token } from './token';
 import { nameIn, strangeHead } from './unknown-foods';
+import { weighedFood } from './weighed-foods';
 
 /** The message, and the lexicon that it was read with. */
 export interface Source {
@@ -21,6 +22,7 @@ export interface Source {
 
 // A beaten egg with its share of fat or milk.
 const COOKED_EGG_GRAMS = 55;
+const EGG_WHITE_GRAMS = 33;
 
 function wordsOf({ tokens, later }: FoodPhrase): Token[] {
   return [...tokens, ...later];
@@ -43,7 +45,8 @@ function amountFor(tokens: readonly Token[], listed: CatalogueFood | undefined):
   const countsEggs =
     amount.unit === null &&
     tokens.some((token, at) => is(tokens[at - 1], 'number') && token.atoms[0]?.text === 'egg');
-  if (countsEggs && isOmelette(listed)) return { quantity: amount.quantity * COOKED_EGG_GRAMS, unit: 'g' };
+  const eggGrams = listed?.key.endsWith('white') ? EGG_WHITE_GRAMS : COOKED_EGG_GRAMS;
+  if (countsEggs && isOmelette(listed)) return { quantity: amount.quantity * eggGrams, unit: 'g' };
   const isContainer = tokens.some(
     (token, at) => is(token, 'unit') && token.unit === 'cup' && is(tokens[at - 1], 'food'),
   );
@@ -105,7 +108,8 @@ function mentionsOf(
   };
   if (own) return [{ ...rest, food: { kind: 'own', foodId: own.foodId } }];
   if (!choice) return [{ ...rest, food: { kind: 'unplaced' } }];
-  const main: FoodMention = { ...rest, food: { kind: 'catalogue', key: choice.listed.key } };
+  const { key } = weighedFood(choice.listed, rest.amount, tokens);
+  const main: FoodMention = { ...rest, food: { kind: 'catalogue', key } };
   if (stated || role === 'without') return [main];
   const bare = { amount: null, stated: null };
   const extras = choice.extras.map(({ listed, token, role: extraRole }): FoodMention => {

@@ -29,6 +29,8 @@ const MOST_TOPPING_PORTIONS = 2;
 // In 100 g. A porridge below this has its milk in it already.
 const MADE_UP_KCAL = 200;
 
+const SETS = /^(teishoku|bento|biandang|dosirak|baekban|bibimbap)|(curry-rice|don|deopbap)$/;
+
 export function headFood({ tokens }: FoodPhrase, language: Language): CatalogueFood | undefined {
   return only(tokens, 'food').at(language.headFirst ? 0 : -1)?.listed;
 }
@@ -91,6 +93,15 @@ function roleOf(phrase: FoodPhrase, course: Course | undefined, lexicon: Lexicon
     isKind(dish, 'protein', 'starch', 'vegetable') &&
     isKind(food, 'protein', 'vegetable');
   if (isBesideWeighed) return 'main';
+  // In 定食 ご飯大盛り the rice is the set's own.
+  const isItsRice =
+    joiner === 'comma' &&
+    dish &&
+    food &&
+    SETS.test(dish.key) &&
+    baseKeyOf(food) === 'rice' &&
+    hasPart(dish, food);
+  if (isItsRice) return 'addition';
   if (isServedApart || isSide) return 'main';
   const isCookingFat =
     joiner === 'with' &&

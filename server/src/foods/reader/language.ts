@@ -41,6 +41,8 @@ export type Filler =
   | 'aspect'
   /** Makes the food before it a place or something else uneaten: 빵집, ラーメン屋. */
   | 'unfood'
+  /** Makes the number before it a price, a time or a head count: 8000원, 7時. */
+  | 'tally'
   | 'each'
   | 'per'
   | 'inch'
@@ -82,6 +84,8 @@ export interface Language {
   traits: Partial<Record<Trait, WordList>>;
   /** Words that mean another food, by its key, after meat or fish: "steak and chips". */
   besideMainCourse?: Record<string, string>;
+  /** Words that mean another food, by its key, when counted or weighed: "half a pepper". */
+  whenCounted?: Record<string, string>;
   /** Adjectives that add a food, by its key: "buttered". */
   ingredients: Record<string, WordList>;
 }

@@ -67,8 +67,20 @@ function isUnfood(match: Match, after: Match | undefined): boolean {
   return hasRole(match, 'food') && hasRole(after, 'unfood') && !after?.atoms[0]?.afterSpace;
 }
 
+/** Makes chatter of each number that counts something other than food, and of its counter. */
+function dropTallies(matches: Match[]): Match[] {
+  const isTallied = (at: number): boolean =>
+    hasRole(matches[at], 'number') && hasRole(matches[at + 1], 'tally');
+  return matches.map((match, at): Match => {
+    if (isTallied(at) || isTallied(at - 1)) return { ...match, meanings: [{ role: 'stop' }] };
+    if (!hasRole(match, 'tally')) return match;
+    return { ...match, meanings: match.meanings.filter(({ role }) => role !== 'tally') };
+  });
+}
+
 /** Forgets the meaning of each short match that is only a part of some longer, unknown word. */
-export function dropScraps(matches: Match[], text: string): Match[] {
+export function dropScraps(found: Match[], text: string): Match[] {
+  const matches = dropTallies(found);
   const kept = [...matches];
   // Right to left, so that a scrap which was forgotten takes its neighbour with it.
   for (let at = kept.length - 1; at >= 0; at--) {
