@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { button, entryLabels, field, openTab, remainingKcal, say } from './support/actions';
+import { button, entryLabels, field, isInReach, openTab, remainingKcal, say } from './support/actions';
 import { setUpApp } from './support/app';
 import { SMALL_PHONE } from './support/browser';
 import { mealRow, SHAKE } from './support/rows';
@@ -14,6 +14,13 @@ describe('cards', () => {
     expect(await remainingKcal(page)).toBe(1870);
     await button(page, 'Undo').click();
     expect(await remainingKcal(page)).toBe(2000);
+  });
+
+  it('never leaves a toast’s Undo over the next card’s Confirm', async () => {
+    const { page } = await app.open({ rows: [SHAKE] });
+    await button(page, 'Log shake, 130 kcal').click();
+    await say(page, 'an apple');
+    expect(await button(page, 'Undo').count()).toBe(0);
   });
 
   it('makes a usual’s card offline, and logs it once after reconnecting', async () => {
@@ -85,6 +92,20 @@ describe('cards', () => {
     expect(await button(page, /^Log /).count()).toBe(0);
   });
 
+  it('shows each new card’s Confirm in a long conversation, which can be read back to its start', async () => {
+    const { page } = await app.open();
+    for (let count = 1; count <= 15; count++) {
+      await say(page, `${count} grapes and an apple`);
+      await expect.poll(() => isInReach(button(page, 'Confirm'))).toBe(true);
+      await button(page, 'Confirm').click();
+      await openTab(page, 'Today');
+    }
+    await openTab(page, 'Chat');
+    await button(page, 'Show earlier').click();
+    await page.getByText('1 grapes and an apple', { exact: true }).waitFor();
+    await expect.poll(() => isInReach(page.getByText('4 grapes and an apple', { exact: true }))).toBe(true);
+  });
+
   it('logs a suggestion with the numbers that it showed', async () => {
     const { page } = await app.open();
     await say(page, 'what should I eat?');
@@ -150,12 +171,7 @@ describe('the composer', () => {
     await field(page, 'Message').fill('and a');
     await page.setViewportSize({ width: SMALL_PHONE.width, height: 310 });
     for (const control of [field(page, 'Message'), button(page, 'Send'), button(page, 'Confirm')]) {
-      await expect
-        .poll(async () => {
-          const { y, height } = (await control.boundingBox())!;
-          return y >= 0 && y + height <= 310;
-        })
-        .toBe(true);
+      await expect.poll(() => isInReach(control)).toBe(true);
     }
   });
 });

@@ -146,3 +146,22 @@ it('says so when the device cannot store a change, and still sends it', async ()
   expect(await remainingKcal(page)).toBe(1800);
   await expect.poll(() => mealNames(account)).toEqual(['Toast']);
 });
+
+it('sends what a closed tab had queued, and not what it had cancelled', async () => {
+  const { page, account } = await app.open({ path: '/conversation' });
+  const other = await page.context().newPage();
+  await other.goto('/conversation');
+  for (const tab of [page, other]) await tab.getByText('Tell me what you ate').waitFor();
+  await page.context().setOffline(true);
+  for (const text of ['a pear', 'a plum']) {
+    await field(other, 'Message').fill(text);
+    await button(other, 'Send').click();
+  }
+  await page.getByText('a plum').waitFor();
+  await button(other, 'Cancel').first().click();
+  await page.getByText('a pear').waitFor({ state: 'detached' });
+  await other.close();
+  await Promise.all([page.waitForResponse('**/chat'), page.context().setOffline(false)]);
+  const said = (await account.pullAll()).filter((row) => row.table === 'chatMessage' && row.role === 'user');
+  expect(said).toMatchObject([{ text: 'a plum' }]);
+});

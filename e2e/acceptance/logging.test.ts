@@ -1,7 +1,7 @@
 import { mondayOf } from '@tracker/core/diary/days';
 import { expect, it } from 'vitest';
 
-import { button, entryLabels, field, openTab, remainingKcal, say } from '../support/actions';
+import { button, entryLabels, field, isInReach, openTab, remainingKcal, say } from '../support/actions';
 import { setUpApp } from '../support/app';
 import { daysAgo, SHAKE } from '../support/rows';
 
@@ -18,15 +18,7 @@ it('check 1: a described meal is one entry, in three taps with no scrolling', as
   await page.keyboard.type('chicken salad and a flat white');
   await button(page, 'Send').click();
   const confirm = button(page, 'Confirm');
-  await confirm.waitFor();
-  await expect
-    .poll(() =>
-      confirm.evaluate((element) => {
-        const { x, y, width, height } = element.getBoundingClientRect();
-        return element.contains(document.elementFromPoint(x + width / 2, y + height - 1));
-      }),
-    )
-    .toBe(true);
+  await expect.poll(() => isInReach(confirm)).toBe(true);
   await confirm.click();
 
   await openTab(page, 'Today');

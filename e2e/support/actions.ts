@@ -31,3 +31,11 @@ export function entryLabels(page: Page): Promise<(string | null)[]> {
     .getByRole('button')
     .evaluateAll((rows) => rows.map((row) => row.ariaLabel));
 }
+
+/** Whether a finger could touch it, down to its lower edge, without scrolling. */
+export function isInReach(control: Locator): Promise<boolean> {
+  return control.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return element.contains(document.elementFromPoint(x + width / 2, y + height - 1));
+  });
+}

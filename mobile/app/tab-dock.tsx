@@ -9,7 +9,7 @@ import { Composer } from '@/features/composer/composer';
 import { TodayUsualChips } from '@/features/today/today-usual-chips';
 import { useWindowSize } from '@/hooks/use-window-size';
 import { feelTick } from '@/services/haptics';
-import { useToast } from '@/stores/toast';
+import { clearUndoToast, useToast } from '@/stores/toast';
 
 import type { TabParams } from './routes';
 import { Strip, TabButton, TabList } from './tabs.styles';
@@ -35,6 +35,7 @@ export function TabDock({ state, navigation, insets }: BottomTabBarProps): React
 
   const open = (name: TabName): void => {
     feelTick();
+    if (name === 'Chat') clearUndoToast();
     navigation.navigate(name);
   };
 

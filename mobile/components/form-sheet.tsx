@@ -6,7 +6,7 @@ import { Button } from './button';
 import { Cell, Row } from './layout';
 import { Sheet, type SheetProps } from './sheet';
 
-interface FormSheetProps<Values> extends Omit<SheetProps, 'hasChanges'> {
+interface FormSheetProps<Values> extends Omit<SheetProps, 'hasChanges' | 'footer'> {
   form: FormikContextType<Values>;
   submitLabel?: string;
   onDelete?: () => void;
@@ -21,19 +21,21 @@ export function FormSheet<Values>({
   ...sheet
 }: FormSheetProps<Values>): ReactNode {
   const { t } = useTranslation();
-  return (
-    <Sheet {...sheet} hasChanges={form.dirty}>
-      <FormikProvider value={form}>{children}</FormikProvider>
-      <Row $wrap>
-        {onDelete && (
-          <Cell $basis={100}>
-            <Button look="destructive" label={t('common.delete')} onPress={onDelete} />
-          </Cell>
-        )}
-        <Cell $basis={150}>
-          <Button label={submitLabel ?? t('common.save')} onPress={() => void form.submitForm()} />
+  const actions = (
+    <Row $wrap>
+      {onDelete && (
+        <Cell $basis={100}>
+          <Button look="destructive" label={t('common.delete')} onPress={onDelete} />
         </Cell>
-      </Row>
+      )}
+      <Cell $basis={150}>
+        <Button label={submitLabel ?? t('common.save')} onPress={() => void form.submitForm()} />
+      </Cell>
+    </Row>
+  );
+  return (
+    <Sheet {...sheet} footer={actions} hasChanges={form.dirty}>
+      <FormikProvider value={form}>{children}</FormikProvider>
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MACRO_COLORS } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useWindowSize } from '@/hooks/use-window-size';
 
 import { Row } from './layout';
 import { Pill } from './pill';
@@ -13,7 +14,8 @@ import { Pill } from './pill';
 export function useMacroText(nutrition: Nutrition): (macro: Macro) => string {
   const { t } = useTranslation();
   const format = useFormat();
-  return (macro) => `${t(`common.nutrient.${macro}`)} ${format.grams(nutrition[macro])}`;
+  const names = useWindowSize().isTight ? 'nutrientShort' : 'nutrient';
+  return (macro) => `${t(`common.${names}.${macro}`)} ${format.grams(nutrition[macro])}`;
 }
 
 export function MacroPills({ nutrition }: { nutrition: Nutrition }): ReactNode {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { RADIUS } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/use-window-size';
 import { feelTick } from '@/services/haptics';
 
 import { Copy } from './copy';
@@ -15,8 +16,9 @@ const Track = styled.View`
   background-color: ${({ theme }) => theme.colors.well};
 `;
 
-const Segment = styled(Tap)`
+const Segment = styled(Tap)<{ $inTwoRows: boolean }>`
   flex-grow: 1;
+  ${({ $inTwoRows }) => $inTwoRows && 'min-width: 25%;'}
   padding: 4px 8px;
 `;
 
@@ -33,6 +35,8 @@ export function Segmented<Value extends string | number>({
   value,
   onChange,
 }: SegmentedProps<Value>): ReactNode {
+  // Two even rows, rather than one option left alone on a second.
+  const inTwoRows = useWindowSize().isTight && options.length > 4;
   return (
     <Track role="radiogroup" aria-label={label}>
       {options.map((option) => {
@@ -44,6 +48,7 @@ export function Segmented<Value extends string | number>({
         return (
           <Segment
             key={option.value}
+            $inTwoRows={inTwoRows}
             role="radio"
             label={option.title}
             isOn={isOn}

@@ -2,8 +2,9 @@ import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { Column } from './layout';
 import { RADIUS } from '@/constants/theme';
+
+import { Column } from './layout';
 
 export const Scrim = styled.View`
   position: absolute;
@@ -16,6 +17,14 @@ export const Scrim = styled.View`
 
 export const Stage = styled(Column).attrs({ pointerEvents: 'box-none' })`
   flex: 1;
+`;
+
+export const FOOTER_PADDING = 12;
+
+export const FooterBar = styled.View`
+  margin: 0 1px;
+  padding-top: ${FOOTER_PADDING}px;
+  background-color: ${({ theme }) => theme.colors.panel};
 `;
 
 const PaperShape = styled.View`

@@ -15,7 +15,6 @@ const POLL_MS = 5000;
 // Left alone, NetInfo would probe one of Google's hosts.
 NetInfo.configure({
   reachabilityUrl: `${API_URL}/health`,
-
   reachabilityTest: async ({ ok }) => ok,
 });
 
@@ -29,7 +28,8 @@ export function useBackgroundSync(account: Account): void {
       if (isRunning || !isCurrent(account)) return;
       isRunning = true;
       const messagesBefore = account.replica.rows('chatMessage');
-      const wasReached = await syncRecords();
+      await loadOutbox().catch(showStorageFailure);
+      const wasReached = isCurrent(account) && (await syncRecords());
       isRunning = false;
       if (!wasReached || !isCurrent(account)) return;
       // New messages from another device have spent some of it.
@@ -46,7 +46,7 @@ export function useBackgroundSync(account: Account): void {
       void catchUp();
     }
 
-    loadOutbox().then(catchUp, showStorageFailure);
+    void catchUp();
     const poll = setInterval(() => AppState.currentState === 'active' && void catchUp(), POLL_MS);
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && wake());
     const stopListening = NetInfo.addEventListener(({ isConnected }) => {

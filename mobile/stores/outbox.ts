@@ -16,7 +16,7 @@ import { currentAccount, isCurrent, useAccount, type Account } from './account';
 import { isSpent, refreshAllowance, useAllowance } from './allowance';
 import { rowsOf, save } from './records';
 import { whileReachable } from './sync';
-import { showStorageFailure } from './toast';
+import { clearUndoToast, showStorageFailure } from './toast';
 
 // Longer than the server's deadline for a model.
 const REPLY_TIMEOUT_MS = 75_000;
@@ -41,6 +41,9 @@ useAccount.subscribe(({ account }, previous) => {
 });
 
 const deliveries = oneAtATime();
+// Another tab shares the storage. A stored message that is no longer there was sent or cancelled by it.
+const storedKeys = new Set<string>();
+const forgottenKeys = new Set<string>();
 
 function keyOf({ userId }: Account, messageId = ''): string {
   return `${accountPrefix(userId)}outbox/${messageId}`;
@@ -53,11 +56,18 @@ function show(changed: OutgoingMessage[]): void {
   });
 }
 
+function hide(isGone: (messageId: string) => boolean): void {
+  const { messages } = useOutbox.getState();
+  const kept = messages.filter(({ request }) => !isGone(request.id));
+  if (kept.length < messages.length) useOutbox.setState({ messages: kept });
+}
+
 function keep(account: Account, message: OutgoingMessage): void {
   // A late answer must not write to an account that has been erased.
   if (!isCurrent(account)) return;
   show([message]);
-  deviceStorage.set(keyOf(account, message.request.id), JSON.stringify(message)).catch(showStorageFailure);
+  const key = keyOf(account, message.request.id);
+  deviceStorage.set(key, JSON.stringify(message)).then(() => storedKeys.add(key), showStorageFailure);
 }
 
 function hasPhoto({ kind, text }: ChatRequest): boolean {
@@ -65,12 +75,11 @@ function hasPhoto({ kind, text }: ChatRequest): boolean {
 }
 
 async function forget(account: Account, request: ChatRequest): Promise<void> {
-  const messageId = request.id;
-  useOutbox.setState(({ messages }) => ({
-    messages: messages.filter((message) => message.request.id !== messageId),
-  }));
-  await deviceStorage.removeMany([keyOf(account, messageId)]);
-  if (hasPhoto(request)) await removePhotos(keyOf(account, messageId));
+  const key = keyOf(account, request.id);
+  forgottenKeys.add(key);
+  hide((id) => id === request.id);
+  await deviceStorage.removeMany([key]);
+  if (hasPhoto(request)) await removePhotos(key);
 }
 
 function isPayable({ request, state }: OutgoingMessage): boolean {
@@ -117,11 +126,18 @@ export function deliverMessages(): Promise<void> {
   });
 }
 
-/** Picks up what an earlier run left. The server answers an id once, however many tabs send it. */
+/** Follows what an earlier run or another tab did. The server answers an id once, however many send it. */
 export async function loadOutbox(): Promise<void> {
   const account = currentAccount();
+  const wereStored = new Set(storedKeys);
   const stored = await readJson<OutgoingMessage>(deviceStorage, await deviceStorage.keys(keyOf(account)));
-  if (isCurrent(account)) show([...stored.values()]);
+  if (!isCurrent(account)) return;
+  hide((id) => wereStored.has(keyOf(account, id)) && !stored.has(keyOf(account, id)));
+  const shown = new Set(useOutbox.getState().messages.map(({ request }) => keyOf(account, request.id)));
+  for (const [key, message] of stored) {
+    storedKeys.add(key);
+    if (!shown.has(key) && !forgottenKeys.has(key)) show([message]);
+  }
 }
 
 type Content = Pick<ChatRequest, 'text' | 'dictated' | 'kind'>;
@@ -139,6 +155,7 @@ function newRequest(content: Content): ChatRequest {
 export function sendMessage(content: Content): void {
   const account = currentAccount();
   const request = newRequest(content);
+  clearUndoToast();
   keep(account, { request, state: 'queued' });
   const card = content.kind ? null : usualCardFor(request, rowsOf('usualMeal'), rowsOf('mealEntry'));
   if (card && !awaitsChoice(rowsOf('chatMessage'))) save({ create: [card] });

@@ -15,6 +15,11 @@ export function showToast(toast: Toast | null): void {
   useToast.setState({ toast });
 }
 
+/** For when a card is about to appear under it, where its Undo would take a tap meant for Confirm. */
+export function clearUndoToast(): void {
+  if (useToast.getState().toast?.undo) showToast(null);
+}
+
 export function showStorageFailure(): void {
   showToast({ message: i18n.t('common.storageFailed'), isError: true });
 }

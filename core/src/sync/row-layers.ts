@@ -40,9 +40,10 @@ export class RowLayers {
   rows<T extends Table>(table: T): Row<T>[] {
     let rows = this.liveRows.get(table);
     if (!rows) {
-      const newest = new Map(tableOf(this.confirmed, table));
-      for (const id of tableOf(this.unsent, table).keys()) newest.set(id, this.find<Table>({ table, id })!);
-      rows = [...newest.values()].filter((row) => !row.deleted);
+      const unsent = tableOf(this.unsent, table);
+      const settled = [...tableOf(this.confirmed, table).values()].filter((row) => !unsent.has(row.id));
+      const changed = [...unsent.keys()].map((id) => this.find<Table>({ table, id })!);
+      rows = settled.concat(changed).filter((row) => !row.deleted);
       this.liveRows.set(table, rows);
     }
     return rows as Row<T>[];

@@ -1,13 +1,12 @@
 import { localClock } from '../diary/days';
 import { MESSAGE_WORDS, type Language } from '../messages/language';
 import { hasPhrase } from '../messages/phrases';
-import { clockMinutes, SLOT_TIMES, type When } from '../messages/when';
+import { clockMinutes, DAY_MINUTES, SLOT_TIMES, type When } from '../messages/when';
 import type { Meal } from '../records/meals';
 import { foldText } from '../text/cues';
 import { usualIdsIn } from './use-count';
 import { namesOf, type Usual } from './usual-names';
 
-const DAY_MINUTES = 24 * 60;
 const DAY_MS = DAY_MINUTES * 60_000;
 const HOUR_SPREAD_MINUTES = 120;
 const HALF_LIFE_DAYS = 14;
@@ -30,8 +29,9 @@ function rankByHabit<Saved extends Usual>(
 ): Ranked<Saved>[] {
   const habits = new Map<string, number>();
   for (const entry of entries) {
+    if (!entry.usualMealId) continue;
     const ageDays = Math.max(0, now - Date.parse(entry.eatenAt)) / DAY_MS;
-    if (!entry.usualMealId || ageDays > MEMORY_DAYS) continue;
+    if (ageDays > MEMORY_DAYS) continue;
     const gap = Math.abs(clockMinutes(localClock(entry.eatenAt, entry.timeZone)) - clockMinutes(clock));
     const nearness = Math.exp(-((Math.min(gap, DAY_MINUTES - gap) / HOUR_SPREAD_MINUTES) ** 2) / 2);
     const weight = nearness * 0.5 ** (ageDays / HALF_LIFE_DAYS);

@@ -22,11 +22,15 @@ export function usualToAutoSave(
 ): Usual | null {
   if (meal.usualMealId || meal.kcal === 0) return null;
   const key = foodsKey(meal);
-  const isRepeat = entries.some((entry) => entry.day !== meal.day && foodsKey(entry) === key);
+  // Most of a long diary is ruled out by its first food, without building a key.
+  const alike = entries.filter(
+    (entry) => key.includes(entry.items[0]?.foodId ?? '') && foodsKey(entry) === key,
+  );
+  const isRepeat = alike.some((entry) => entry.day !== meal.day);
   if (!isRepeat || usuals.some((usual) => foodsKey(usual) === key)) return null;
   const named = usualFromMeal(meal, meal.name);
   const id = derivedId('repeat', key);
-  const wasSavedBefore = entries.some((entry) => entry.usualMealId && foodsKey(entry) === key);
+  const wasSavedBefore = alike.some((entry) => entry.usualMealId);
   const isSettled = wasSavedBefore || wasRemoved(id) || wasRemoved(named.id);
   if (isSettled || clashingUsual([meal.name], usuals) || usuals.some((usual) => usual.id === id)) return null;
   return { ...named, id };

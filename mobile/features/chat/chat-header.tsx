@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Copy, Heading } from '@/components/copy';
 import { Ring } from '@/components/gauges';
 import { Row, Stack } from '@/components/layout';
-import { useBudget } from '@/hooks/use-budget';
+import { useDiaryDay } from '@/hooks/use-diary-day';
 import { useFormat } from '@/hooks/use-format';
 import { useWindowSize } from '@/hooks/use-window-size';
 import { useToday } from '@/stores/clock';
@@ -16,7 +16,7 @@ export function ChatHeader(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { isWide, isTight } = useWindowSize();
-  const { eaten, targets, remaining } = useBudget(useToday());
+  const { eaten, targets, remaining } = useDiaryDay(useToday()).budget;
   const isOver = remaining.kcal < 0;
   return (
     <HeaderRow>

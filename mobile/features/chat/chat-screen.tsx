@@ -27,7 +27,8 @@ export function ChatScreen(): ReactNode {
   const isKeyboardOpen = useIsKeyboardOpen();
   const timeZone = useClock((clock) => clock.timeZone);
   const { turns, hasEarlier, showEarlier } = useChatScreen();
-  const scroll = useChatScroll(turns[0]?.id, turns.at(-1)?.id);
+  const latest = turns.at(-1);
+  const scroll = useChatScroll(turns[0]?.id, latest?.reply?.id ?? latest?.id);
   const days = turns.map((turn) => localDay(turn.writtenAt, timeZone));
   return (
     <Page style={{ paddingTop: insets.top }}>

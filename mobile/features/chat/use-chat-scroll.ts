@@ -1,4 +1,4 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useLayoutEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
 const NEAR_END = 80;
@@ -8,10 +8,13 @@ interface ChatScroll extends ScrollViewProps {
 }
 
 /**
- * Keeps the newest turn in view as replies arrive and the keyboard opens, unless the user has scrolled
- * back. Then it holds their place when earlier turns are added above.
+ * Keeps the end in view whenever a message is sent or answered, and as the keyboard opens, unless the
+ * user has scrolled back since. Then it holds their place when earlier turns are added above.
  */
-export function useChatScroll(firstTurnId: string | undefined, lastTurnId: string | undefined): ChatScroll {
+export function useChatScroll(
+  firstTurnId: string | undefined,
+  newestMessageId: string | undefined,
+): ChatScroll {
   const ref = useRef<ScrollView>(null);
   const place = useRef({ offset: 0, contentHeight: 0, isFollowing: true, firstTurnId });
 
@@ -19,18 +22,21 @@ export function useChatScroll(firstTurnId: string | undefined, lastTurnId: strin
     if (place.current.isFollowing) ref.current?.scrollToEnd({ animated: false });
   }
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     place.current.isFollowing = true;
     ref.current?.scrollToEnd({ animated: false });
-  }, [lastTurnId]);
+  }, [newestMessageId]);
 
   return {
     ref,
     scrollEventThrottle: 16,
     onLayout: follow,
     onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+      const { offset, contentHeight } = place.current;
       const isNearEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - NEAR_END;
-      if (isNearEnd || contentOffset.y < place.current.offset) place.current.isFollowing = isNearEnd;
+      // The offset also falls when the content above shrinks, which is not the user's doing.
+      const isScrolledBack = contentOffset.y < offset && Math.abs(contentSize.height - contentHeight) < 2;
+      if (isNearEnd || isScrolledBack) place.current.isFollowing = isNearEnd;
       place.current.offset = contentOffset.y;
     },
     onContentSizeChange: (_, contentHeight) => {

@@ -68,16 +68,23 @@ export function LogCard({ card }: { card: Card }): ReactNode {
         <Notice mood="caution" text={t('chat.card.uncounted', { names: card.uncounted.join(', ') })} />
       )}
       <Row $gap={4} $wrap>
-        <Button small look="quiet" label={t('chat.card.discard')} onPress={() => save(discardCard(card))} />
+        <Button
+          small
+          look="quiet"
+          style={{ flexGrow: 1 }}
+          label={t('chat.card.discard')}
+          onPress={() => save(discardCard(card))}
+        />
         {card.entries.length > 0 && (
           <Button
             small
             look="plain"
+            style={{ flexGrow: 1 }}
             label={t('chat.card.edit')}
             onPress={() => setEdited({ entry: 0, item: null })}
           />
         )}
-        <Cell $basis={120}>
+        <Cell $basis={120} style={{ flexGrow: 6 }}>
           <Button
             label={t('chat.card.confirm')}
             disabled={card.entries.length + deleted.length === 0}

@@ -2,7 +2,7 @@ import type { Budget } from '@tracker/core/diary/budget';
 import type { MealEntry } from '@tracker/core/records/rows';
 import { create } from 'zustand';
 
-import { useBudget, useDayEntries } from '@/hooks/use-budget';
+import { useDiaryDay } from '@/hooks/use-diary-day';
 import { useClock, useToday } from '@/stores/clock';
 
 // Null follows today, also across midnight.
@@ -20,5 +20,5 @@ export function useShownDay(): { day: string; isToday: boolean } {
 
 export function useTodayScreen(): { day: string; isToday: boolean; entries: MealEntry[]; budget: Budget } {
   const { day, isToday } = useShownDay();
-  return { day, isToday, entries: useDayEntries(day), budget: useBudget(day) };
+  return { day, isToday, ...useDiaryDay(day) };
 }

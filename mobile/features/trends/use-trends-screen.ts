@@ -1,6 +1,6 @@
 import type { TrendRange } from '@tracker/core/trends/intake';
 import { trendsFor, type Trends } from '@tracker/core/trends/trends';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useToday } from '@/stores/clock';
 import { useRows } from '@/stores/records';
@@ -12,9 +12,10 @@ export function useTrendsScreen(): {
 } {
   const [range, setRange] = useState<TrendRange>(7);
   const today = useToday();
-  const entries = useRows('mealEntry');
+  // This tab stays mounted, and redrawing its charts must not hold up the ring when a meal is logged.
+  const entries = useDeferredValue(useRows('mealEntry'));
   const targets = useRows('target');
-  const foods = useRows('food');
+  const foods = useDeferredValue(useRows('food'));
   const weights = useRows('weightEntry');
   const sessions = useRows('session');
   const commitments = useRows('commitment');
