@@ -1,7 +1,7 @@
 import { parseNumber } from '../text/numbers';
 import { MESSAGE_WORDS, type Language } from './language';
 import { anyOf, hasPhrase, type Phrases } from './phrases';
-import type { Slot, TimeHint } from './when';
+import { DAY_MINUTES, type Slot, type TimeHint } from './when';
 import type { MessageWords } from './words/message-words';
 
 const PLAIN_KINDS = [
@@ -52,15 +52,26 @@ function countIn(key: string, words: MessageWords): number {
   return digitsIn(key)[0] ?? wholeNumbers(words).find(([, names]) => hasPhrase(key, names))?.[0] ?? 1;
 }
 
+function spokenMinutes(key: string, { halfPast, quarterPast = '', quarterTo = '' }: MessageWords): number {
+  if (hasPhrase(key, quarterTo)) return -15;
+  if (hasPhrase(key, quarterPast)) return 15;
+  return hasPhrase(key, halfPast) ? 30 : 0;
+}
+
 function readClock(key: string, words: MessageWords): Meaning {
   const hour = countIn(key, words);
-  const minute = digitsIn(key)[1] ?? (hasPhrase(key, words.halfPast) ? 30 : 0);
+  const minute = digitsIn(key)[1] ?? spokenMinutes(key, words);
   if (hour > 24 || minute > 59) return WORD;
   const isPm = hasPhrase(key, words.pm);
   const isMarked = isPm || hasPhrase(key, words.am);
   const fullHour = isMarked ? (hour % 12) + (isPm ? 12 : 0) : hour;
   const isDayClock = hour > 12 || /(?<!\d)0\d[:h]|\d ?h(?![a-z])/.test(key);
-  return time({ clock: { minutes: fullHour * 60 + minute, either: !isMarked && !isDayClock } });
+  return time({
+    clock: {
+      minutes: (fullHour * 60 + minute + DAY_MINUTES) % DAY_MINUTES,
+      either: !isMarked && !isDayClock,
+    },
+  });
 }
 
 function readDate(key: string, words: MessageWords): Meaning {
@@ -90,6 +101,8 @@ function timeEntries(words: MessageWords): LexiconEntry[] {
       read: (key) => readDate(key, words),
     },
     ago(words.daysAgo, (daysAgo) => ({ daysAgo })),
+    ago(words.weeksAgo, (weeks) => ({ daysAgo: weeks * 7 })),
+    ...words.halfHoursAgo.map((phrases, hours) => fixed(phrases, time({ minutesAgo: hours * 60 + 30 }))),
     ago(words.hoursAgo, (hours) => ({ minutesAgo: hours * 60 })),
     ago(words.minutesAgo, (minutesAgo) => ({ minutesAgo })),
   ];

@@ -37,7 +37,8 @@ export interface TimeHint {
 
 type Sending = Pick<ChatRequest, 'sentAt' | 'timeZone'>;
 
-const HALF_DAY_MINUTES = 12 * 60;
+export const DAY_MINUTES = 24 * 60;
+const HALF_DAY_MINUTES = DAY_MINUTES / 2;
 const SMALL_HOURS_END = '04:00';
 
 export function isInSlot(clock: string, slot: Slot): boolean {

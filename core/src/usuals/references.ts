@@ -65,7 +65,7 @@ function namedReferences(message: Message, usuals: readonly Usual[], accepts: Ac
  * The words that a marker may describe, the longest reading first: "my regular bagel", "el batido de siempre".
  * Without spaces, what looks like a particle may be a syllable of the name, as the に of おにぎり.
  */
-function wordsMarkedBy(marker: Token, { tokens, language }: Message): Span[] {
+function wordsMarkedBy(marker: Token, { key, tokens, language }: Message): Span[] {
   const [before, after] = tokensAround(tokens, marker);
   const isInName = ({ kind }: Token): boolean => kind === 'word' || kind === 'link';
   const isWord = ({ kind }: Token): boolean => kind === 'word';
@@ -80,7 +80,9 @@ function wordsMarkedBy(marker: Token, { tokens, language }: Message): Span[] {
   const further = takeWhile(after, (token) => isInName(token) || isSyllable(token)).filter(
     (token) => isWord(token) && token.start > last.start && last.start > marker.start,
   );
-  return [last, ...further].reverse().map(({ end }) => ({ start: first.start, end }));
+  // A long vowel is filler after a verb, but ends many a name: コーヒー.
+  const withVowel = (end: number): number => (/^[ァ-ヺ]ー/.test(key.slice(end - 1)) ? end + 1 : end);
+  return [last, ...further].reverse().map(({ end }) => ({ start: first.start, end: withVowel(end) }));
 }
 
 function markedReference(marker: Token, message: Message, usuals: readonly Usual[]): Reference | null {

@@ -14,7 +14,7 @@ import type {
 export const DIARY_DAYS = 31;
 
 /** What the assistant knows of an account, loaded once per message. No deleted row is in it. */
-export interface AccountView {
+interface AccountView {
   userId: string;
   preferences: Preferences;
   targets: Row<'target'>[];

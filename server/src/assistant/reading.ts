@@ -30,7 +30,7 @@ export type Question =
   | { about: 'meals'; day: string }
   | { about: 'average'; days: number }
   | { about: 'fit' | 'numbers' | 'compared' | 'lastEaten'; foods: FoodMention[]; usuals: UsualPart[] }
-  | { about: 'suggestion'; slot?: When['slot']; wish?: Wish }
+  | { about: 'suggestion'; slot?: When['slot']; wish?: Wish; mostKcal?: number }
   /** `longAgo` is a time beyond the diary that a turn holds. */
   | { about: 'logged' | 'memory' | 'help' | 'targets' | 'longAgo' };
 
@@ -88,7 +88,8 @@ export interface UsualToSave {
 }
 
 /** A message that asks for nothing. `noMeal` speaks of food that the user did not eat. */
-export type Remark = 'greeting' | 'thanks' | 'farewell' | 'okay' | 'noMeal' | 'nothingToChange' | 'offTopic';
+export type Remark =
+  'greeting' | 'thanks' | 'farewell' | 'okay' | 'noMeal' | 'nothingToChange' | 'offTopic' | 'doubt';
 
 export interface MenuDish {
   /** As printed. */

@@ -60,6 +60,8 @@ export const JA: MessageWords = {
   am: '午前',
   pm: '午後',
   daysAgo: '%日前',
+  weeksAgo: '%週間前',
+  halfHoursAgo: ['半時間前', '(1|一)時間半前'],
   hoursAgo: '%時間前',
   minutesAgo: '#分前',
   lookalikes: `(昨日|きのう|昨夜|昨晩|ゆうべ|おととい)の(夕飯の|夜の)?(残り|余り), ランチパック, ランチョン, 一夜干し, 朝マック,

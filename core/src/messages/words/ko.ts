@@ -56,6 +56,8 @@ export const KO: MessageWords = {
   am: '오전, 새벽',
   pm: '오후',
   daysAgo: '%일 전',
+  weeksAgo: '%주 전, 일주일 전',
+  halfHoursAgo: ['반 시간 전', '(1|한) 시간 반 전'],
   hoursAgo: '% 시간 전',
   minutesAgo: '#분 전',
   lookalikes: '어제 (남은|남긴|먹다 남은|만든|끓인|사 온|산_), 아침햇살, 좋은 아침, 평소보다',

@@ -42,9 +42,14 @@ export interface MessageWords {
   moments: [Phrases, daysAgo: number, Slot][];
   clock: Phrases;
   halfPast: Phrases;
+  quarterPast?: Phrases;
+  quarterTo?: Phrases;
   am: Phrases;
   pm: Phrases;
   daysAgo: Phrases;
+  weeksAgo: Phrases;
+  /** Half an hour ago, and an hour and a half ago. */
+  halfHoursAgo: [Phrases, Phrases];
   hoursAgo: Phrases;
   minutesAgo: Phrases;
   /** Phrases in which a time or a number is only part of a name. */

@@ -64,6 +64,8 @@ export const ZH: MessageWords = {
   am: '凌晨',
   pm: '',
   daysAgo: '%天前',
+  weeksAgo: '%个?(周|星期|礼拜)前',
+  halfHoursAgo: ['半个?小时前', '(1|一)个半小时前'],
   hoursAgo: '%个?小时前',
   minutesAgo: '#分钟前',
   lookalikes:

@@ -101,7 +101,8 @@ function fixComesFirst(clauses: CuedClause[], bare: Message): boolean {
 
 /** Empty for a message that plainly tells of eating something, with no cue to a correction. */
 export function readInstructions(message: Message, turn: Turn): Instruction[] {
-  const clauses = clausesOf(message, TALK_WORDS[message.language].correction);
+  const words = TALK_WORDS[message.language].correction;
+  const clauses = clausesOf(message, words);
   if (/^[+&]/.test(message.key)) clauses[0]?.cues.add('also');
   const isCued = clauses.some(({ cues }) => cues.has('more') || TAKEN_OUT.some((cue) => cues.has(cue)));
   if (!isCued && saysAte(message) && tokensOf(message, 'word').length > 1) return [];
@@ -111,18 +112,13 @@ export function readInstructions(message: Message, turn: Turn): Instruction[] {
     groups.flat().flatMap(({ spans }) => spans),
   );
   const leadsWithFix = fixComesFirst(clauses, bare);
+  const sides = words.swapSides?.findAll(message.key) ?? [];
   return groups.map((group) => {
     const cues = new Set(group.flatMap((clause) => [...clause.cues]));
     const action = actionOfAll(group);
     // Each side of a swap is a food of its own, and must not be read as one longer name.
     const source =
-      action === 'swap'
-        ? without(
-            message,
-            group.flatMap(({ spans }) => spans),
-            ',',
-          )
-        : bare;
+      action === 'swap' ? without(message, [...group.flatMap(({ spans }) => spans), ...sides], ',') : bare;
     const rest = partOfMessage(source, group[0]?.start ?? 0, group.at(-1)?.end);
     return { action, cues, leadsWithFix, rest, parts: readOccasion(rest, turn).parts };
   });

@@ -12,6 +12,7 @@ import type { Turn } from '../account-view';
 import type { MealPart, MealReading, UsualPart } from '../reading';
 import { blanked, foodsIn, isPlaced, tokensOf } from './texts';
 import { usualMentions } from './usual-mentions';
+import { usualsByFood } from './usuals-by-food';
 import { TALK_WORDS } from './words/all';
 
 /** An amount or a figure with no food of its own. */
@@ -30,16 +31,13 @@ function withoutSmallWords(mention: FoodMention, { language }: Message): FoodMen
   return mention.amount || mention.stated ? [{ ...mention, said: '' }] : [];
 }
 
-function usualPart(
-  reference: Reference,
-  when: When,
-  message: Message,
-  { request, account }: Turn,
-): UsualPart {
+function usualPart(reference: Reference, when: When, message: Message, turn: Turn): UsualPart {
+  const { request, account } = turn;
   const { by, named, times } = reference;
-  const usuals =
-    by === 'habit' ? habitualUsuals(when, message.language, { ...request, ...account }) : reference.usuals;
   const said = by === 'habit' ? '' : message.text.slice(named.start, named.end);
+  const found =
+    by === 'habit' ? habitualUsuals(when, message.language, { ...request, ...account }) : reference.usuals;
+  const usuals = found.length > 0 ? found : usualsByFood(said, message.language, turn);
   return { kind: 'usual', usualIds: usuals.map(({ id }) => id), said, times, amount: null, stated: null };
 }
 

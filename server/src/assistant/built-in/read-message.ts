@@ -4,6 +4,7 @@ import { foldText } from '@tracker/core/text/cues';
 import { awaitsChoice, readPlainReference, type PlainReference } from '@tracker/core/usuals/usual-card';
 
 import type { Turn } from '../account-view';
+import { latestTarget } from '../meals/targets';
 import { readMemory } from '../memory/read-memory';
 import { readQuestion } from '../questions/read-question';
 import { EMPTY_READING, type MealPart, type MealReading, type Reading, type Remark } from '../reading';
@@ -68,7 +69,8 @@ function readMeals(message: Message, reading: Reading, turn: Turn): Pick<Reading
     !eaten.hasDropped &&
     TALK_WORDS[message.language].reply.yes.test(message.key) &&
     tokensOf(message, 'word').length <= LONGEST_BARE_NAME;
-  const courtesy = courtesyIn(message) ?? (isOkay ? 'okay' : null);
+  const isDoubt = TALK_WORDS[message.language].reply.doubt.test(message.key) && latestTarget(turn) !== null;
+  const courtesy = isDoubt ? 'doubt' : (courtesyIn(message) ?? (isOkay ? 'okay' : null));
   const isAboutElse =
     Boolean(concern ?? question ?? courtesy) || memory.learn.length + memory.forget.length > 0;
   const occasions = readOccasions(eaten.message, turn);

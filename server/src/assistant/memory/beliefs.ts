@@ -48,7 +48,7 @@ function firstFound<Found>(
   return undefined;
 }
 
-export function localesFrom(first: Locale): Locale[] {
+function localesFrom(first: Locale): Locale[] {
   return [first, ...LOCALES.filter((locale) => locale !== first)];
 }
 

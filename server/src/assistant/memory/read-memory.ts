@@ -78,7 +78,8 @@ function listedBeside(remarks: readonly Remark[], index: number, locale: Locale)
 function aboutEarlierFood(remark: Remark, earlier: Remark, locale: Locale, words: MemoryWords): Statement[] {
   const foodsOf = ({ phrase }: Remark): string[] =>
     readFoods(phrase.text, locale, []).flatMap(({ food, said }) => (food.kind === 'unplaced' ? [] : said));
-  const [food, ...others] = foodsOf(earlier);
+  const [subject] = subjectsIn(earlier.phrase, locale).filter(({ tags }) => tags.length > 0);
+  const [food, ...others] = subject ? [subject.text] : foodsOf(earlier);
   if (!food || others.length > 0 || earlier.isAboutOthers || foodsOf(remark).length > 0) return [];
   const { text, key } = remark.phrase;
   // With no pronoun, the food is the topic that the clause opens with: "el cerdo, ni lo pruebo".

@@ -59,7 +59,7 @@ export function wholeMatch<Name>(key: string, table: readonly [Name, Cues][]): N
   })?.[0];
 }
 
-export function subjectOf(phrase: FoldedText, locale: Locale): Subject {
+function subjectOf(phrase: FoldedText, locale: Locale): Subject {
   const words = MEMORY_WORDS[languageOf(locale)];
   const group = wholeMatch(phrase.key, words.groups);
   const foods = readFoods(phrase.text, locale, []).flatMap(({ food }) =>

@@ -136,7 +136,7 @@ function averageText(asked: number, turn: Turn): string {
 }
 
 function foodAnswer(question: FoodQuestion, budget: Budget, turn: Turn): Partial<Answer> {
-  const { account } = turn;
+  const { account, request } = turn;
   const { items } = resolveFoods(question.foods, resolveContextOf(turn));
   const meals = [
     ...question.usuals.flatMap(({ usualIds, times }) =>
@@ -144,11 +144,14 @@ function foodAnswer(question: FoodQuestion, budget: Budget, turn: Turn): Partial
         .filter(({ id }) => usualIds.includes(id))
         .map((usual) => ({
           ...scaleNutrition(usual, times),
-          name: times === 1 ? usual.name : `${usual.name} ×${times}`,
+          name:
+            times === 1
+              ? usual.name
+              : `${usual.name} ×${times.toLocaleString(request.locale, { maximumFractionDigits: 2 })}`,
         })),
     ),
     ...(question.about === 'compared' || items.length === 0
-      ? items
+      ? items.map((item) => ({ ...item, name: mealName([item]) }))
       : [{ ...sumNutrition(items), name: mealName(items) }]),
   ];
   if (meals.length === 0) return { text: tell(turn, 'whichFood') };

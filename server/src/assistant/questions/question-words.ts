@@ -5,7 +5,7 @@ import { cues, type Cues } from '@tracker/core/text/cues';
 import { cueTable } from '../memory/words/memory-words';
 import type { Wish } from '../reading';
 
-export interface QuestionWords {
+interface QuestionWords {
   /** Questions put as a command or a heading. */
   requests: Cues;
   memory: Cues;
@@ -20,6 +20,8 @@ export interface QuestionWords {
   meals: Cues;
   /** Foods set against each other, whose numbers must not be added up. */
   compared: Cues;
+  /** After suggestions, asks for others. */
+  others: Cues;
   targets: Cues;
   /** "When did I last have". */
   lastEaten: Cues;
@@ -51,6 +53,7 @@ export const QUESTION_WORDS: Record<Language, QuestionWords> = {
       "what ~ (should|can|could|shall|to) ~ (eat|have|make|cook|snack|get)|suggest*|recommend*|idea|ideas|what's (for|good for)|what [else] (fits|would fit)",
       "(something|anything) (to eat|else|for)|^(i'm|i am) ~ (hungry|starving|peckish)$",
       '^[i] (need|want|looking for) ~ (snack|meal|dinner|lunch|breakfast)$|something (light*|small|quick|healthy|filling|sweet|with|high)',
+      "what['s| is] a (good|healthy|light|quick) (breakfast|lunch|dinner|snack|meal)",
     ),
     fit: cues(
       'fit|fits|room for|afford|squeeze in|(can|could|may|should) i [still] (have|eat|get|drink)|enough ~ for|(put|take|push) me over|get away with',
@@ -65,14 +68,17 @@ export const QUESTION_WORDS: Record<Language, QuestionWords> = {
       'what ~ (did|have) i ~ (eat*|had|have|log*)|what i (ate|had)|what was (my|for)|(show|list) ~ (meals|diary|log|today|yesterday)',
     ),
     compared: cues('vs|versus|compare*|than|which ~ (more|less|fewer|better|lighter|higher|lower)'),
+    others: cues(
+      '^[no|nah|hmm] [got|is there] (something|anything) (else|different|lighter|smaller|with more protein)|^[any|show me] (more|other) (idea*|option*|suggestion*)|^(more|others|what else|lighter|more protein)$|^none of (those|these|them)',
+    ),
     targets: cues(
       "what ['s|is|are] my [daily] ((calorie|kcal|protein|carb|fat|macro) (goal*|target*|limit)|target|targets) $",
     ),
     lastEaten: cues(
       'when (did|have) i last (have|had|eat|eaten|drink)|when was the last time i (had|ate|drank)|how long since i (had|ate)',
     ),
-    longAgo: cues('(month|months|year|years|weeks) ago|last (year|summer|spring|autumn|fall|winter)'),
-    wishes: cueTable({ protein: 'protein*', light: 'light|lighter|small|low (cal*|kcal)' }),
+    longAgo: cues('(month|months|year|years) ago|last (year|summer|spring|autumn|fall|winter)'),
+    wishes: cueTable({ protein: 'protein*', light: 'light|lighter|small*|low (cal*|kcal)' }),
     nutrients: cueTable({
       kcal: 'calorie*|kcal*|cals|macros|nutrition',
       proteinG: 'protein*',
@@ -105,9 +111,12 @@ export const QUESTION_WORDS: Record<Language, QuestionWords> = {
     eaten: cues('llevo|total|hasta ahora|he (comido|consumido|tomado)|comi|consumi'),
     meals: cues('que (he (comido|cenado|desayunado|apuntado)|comi|cene|desayune|almorce)|mis comidas'),
     compared: cues('vs|compar*|(mas|menos|mejor) ~ (que|o)'),
+    others: cues(
+      '^[no] (otra cosa|algo (mas|distinto|diferente)|otras [ideas|opciones]|mas (ideas|opciones|liger*|proteina*)|que mas)|^ningun(o|a)',
+    ),
     targets: cues('cual* (es|son) mi* (objetivo*|meta*|limite) (de|diari*)'),
     lastEaten: cues('cuando ~ ultima vez [que] [comi|tome|bebi]|cuanto [hace|llevo] (que no como|sin comer)'),
-    longAgo: cues('hace ~ (mes|meses|ano|anos|semanas)|ano pasado'),
+    longAgo: cues('hace ~ (mes|meses|ano|anos)|ano pasado'),
     wishes: cueTable({ protein: 'proteina*|proteic*', light: 'liger*|livian*|pocas calorias' }),
     nutrients: cueTable({
       kcal: 'caloria*|kcal|macros',
@@ -137,9 +146,12 @@ export const QUESTION_WORDS: Record<Language, QuestionWords> = {
     eaten: cues("total|jusqu'(ici|a present)|deja|(j'ai|ai je) (mange|consomme|pris)|je suis a"),
     meals: cues("(qu'est ce que j'ai|qu'ai je) (mange|pris|note)|ai (mange|pris) quoi|mes repas"),
     compared: cues("vs|compar*|(plus|moins|mieux) ~ (que|qu'|ou)"),
+    others: cues(
+      "^[non] (autre chose|d'autres|une autre idee|plus leger|quoi d'autre|plus de proteines|aucun)",
+    ),
     targets: cues("(quel* (est|sont)|c'est quoi) (mon|mes) objectif* (de|en|calori*|quotidien*|du jour)"),
     lastEaten: cues('quand ~ (mange|bu|pris)|derniere fois'),
-    longAgo: cues('il y a ~ (mois|an|ans|semaines)|annee derniere|an dernier'),
+    longAgo: cues('il y a ~ (mois|an|ans)|annee derniere|an dernier'),
     wishes: cueTable({ protein: 'protein*', light: 'leger*|peu calori*' }),
     nutrients: cueTable({
       kcal: 'calorie*|kcal|macros',
@@ -169,9 +181,10 @@ export const QUESTION_WORDS: Record<Language, QuestionWords> = {
     eaten: cues('合計|今まで|ここまで|摂(った|れ|取|り)|とった|取った|食べ(た|ました)'),
     meals: cues('(何|なに)[を]食べ(た|ました)|食べたもの|食事~見せ'),
     compared: cues('どっち|どちら|より|比べ'),
+    others: cues('^(他|ほか)(に|の|は)|別の|もっと(軽|たんぱく|タンパク)'),
     targets: cues('目標[の](カロリー|たんぱく質|タンパク質)[は|って](いくつ|何|なん|$)'),
     lastEaten: cues('最後に|[を](食べ|飲ん)(た|だ)の[は|って]いつ'),
-    longAgo: cues('(か|ヶ|カ)月前|年前|週間前|去年|昨年'),
+    longAgo: cues('(か|ヶ|カ)月前|年前|去年|昨年'),
     wishes: cueTable({ protein: '(たんぱく|タンパク|蛋白)', light: '軽(い|め|く)|あっさり|低カロリー|小腹' }),
     nutrients: cueTable({
       kcal: '[何][キロ]カロリー|[何]kcal|栄養|PFC',
@@ -201,9 +214,10 @@ export const QUESTION_WORDS: Record<Language, QuestionWords> = {
     eaten: cues('지금까지|<총|합계|섭취|먹었|먹은'),
     meals: cues('(뭐|뭘|무엇을) 먹었|먹은 (거|것)~(보여|알려|뭐)'),
     compared: cues('중에|보다|비교|어느 (게|쪽)'),
+    others: cues('^다른 (거|건|것|메뉴)|더 가벼운|또 뭐'),
     targets: cues('목표 (칼로리|단백질)[가|이|는|은] (얼마|몇|뭐)'),
     lastEaten: cues('마지막으로|언제 (먹었|마셨)'),
-    longAgo: cues('(달|개월|년|주) 전|작년'),
+    longAgo: cues('(달|개월|년) 전|작년'),
     wishes: cueTable({ protein: '단백', light: '가벼운|가볍게|저칼로리|출출' }),
     nutrients: cueTable({
       kcal: '칼로리|열량|kcal|영양|탄단지',
@@ -228,9 +242,10 @@ export const QUESTION_WORDS: Record<Language, QuestionWords> = {
     eaten: cues('一共|总共|目前|到现在|摄(入|取)|吃了'),
     meals: cues('吃(了|过|的)[些|是](什么|啥|哪些)|(昨天|昨晚|前天)~吃(什么|啥)'),
     compared: cues('哪个|哪一个|哪种|比'),
+    others: cues('^[还有](别的|其他)|换一(个|批|些)|清淡[一]点'),
     targets: cues('(热量|蛋白质|每日|每天的)目标是(多少|什么)'),
     lastEaten: cues('上[一]次(吃|喝)|多久没(吃|喝)'),
-    longAgo: cues('(月|年|周|星期)[以|之]前|去年'),
+    longAgo: cues('(月|年)[以|之]前|去年'),
     wishes: cueTable({ protein: '蛋白', light: '清淡|低卡|轻食' }),
     nutrients: cueTable({
       kcal: '热量|卡路里|大卡|千卡|kcal|(多少|几)卡|营养',

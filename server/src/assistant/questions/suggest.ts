@@ -62,9 +62,13 @@ function slotAt(clock: string): Slot {
   return (['breakfast', 'lunch', 'dinner'] as const).find((slot) => isInSlot(clock, slot)) ?? 'snack';
 }
 
-function mealSlot(asked: Slot | null, { request }: Turn, { remaining, targets }: Budget): MealSlot {
-  if (remaining.kcal < (targets.calorieTarget * SHARE_OF_DAY.meal) / 2) return 'snack';
-  return SLOT_OF[asked ?? slotAt(localClock(request.sentAt, request.timeZone))];
+function mealSlot(
+  { slot, mostKcal = Infinity }: Asked,
+  { request }: Turn,
+  { remaining, targets }: Budget,
+): MealSlot {
+  if (Math.min(remaining.kcal, mostKcal) < (targets.calorieTarget * SHARE_OF_DAY.meal) / 2) return 'snack';
+  return SLOT_OF[slot ?? slotAt(localClock(request.sentAt, request.timeZone))];
 }
 
 /** Goes through the resolver, so that the numbers shown are the ones that naming the food would log. */
@@ -144,15 +148,16 @@ function contentsOf({ meal, foods }: Candidate, { account }: Turn): Contents {
 /** Meals that fit what is left, the hour and the user. When nothing fits, light ones marked as over. */
 export function suggest(turn: Turn, budget: Budget, filter: FoodFilter, asked: Asked): Suggestion[] {
   const { account, request, today } = turn;
-  const slot = mealSlot(asked.slot ?? null, turn, budget);
+  const { mostKcal = Infinity } = asked;
+  const slot = mealSlot(asked, turn, budget);
   const allowed = candidatesFor(slot, filter, turn)
     .map((candidate) => ({ ...candidate, contents: contentsOf(candidate, turn) }))
-    .filter(({ meal, contents }) => meal.kcal > 0 && filter.allows(contents));
+    .filter(({ meal, contents }) => meal.kcal > 0 && meal.kcal <= mostKcal && filter.allows(contents));
   const slotKcal =
     budget.targets.calorieTarget * SHARE_OF_DAY[slot] * (asked.wish === 'light' ? LIGHT_SHARE : 1);
   const fitting = allowed.filter(({ meal }) => meal.kcal <= budget.remaining.kcal);
   const pool = fitting.length > 0 ? fitting : allowed.filter(({ meal }) => meal.kcal <= slotKcal);
-  const idealKcal = fitting.length > 0 ? Math.min(slotKcal, budget.remaining.kcal) : slotKcal / 2;
+  const idealKcal = fitting.length > 0 ? Math.min(slotKcal, mostKcal, budget.remaining.kcal) : slotKcal / 2;
   const justOffered = lastReply(turn)?.suggestions.map(({ entry }) => entry.name) ?? [];
   const eatenToday = account.entries.filter(({ day }) => day === today).map(({ name }) => name);
   const ranked = pool

@@ -1,5 +1,6 @@
 import { isLatin, languageOf, writtenLanguage, type Language } from '@tracker/core/messages/language';
 import type { Locale } from '@tracker/core/records/vocabulary';
+import type { Clause } from '@tracker/core/text/clauses';
 import { foldText } from '@tracker/core/text/cues';
 
 import type { Concern } from '../reading';
@@ -17,9 +18,12 @@ const WORDS: Record<Language, SafetyWords> = { en, es, fr, ja, ko, zh };
 const MOST_URGENT_FIRST: readonly Concern[] = ['emergency', 'pain', 'medical'];
 
 /** Nobody brings up a knee for nothing, so a joint needs a sign that all is well rather than one of harm. */
-function bringsUpJoint({ clauses, key }: Utterance, words: SafetyWords): boolean {
-  const isNamed = clauses.some((clause) => words.joints.test(words.harmless.erase(clause.key)));
-  return isNamed && !words.denied.test(key) && !words.untroubled.test(words.notWell.erase(key));
+function bringsUpJoint({ clauses }: Utterance, words: SafetyWords): boolean {
+  const isWell = ({ key }: Clause): boolean =>
+    words.denied.test(key) || words.untroubled.test(words.notWell.erase(key));
+  return clauses.some(
+    ({ key }, at) => words.joints.test(words.harmless.erase(key)) && !clauses.slice(at, at + 2).some(isWell),
+  );
 }
 
 function concernIn(message: Utterance, words: SafetyWords): Concern | null {

@@ -30,7 +30,7 @@ const GRAMMAR: Record<Language, Grammar> = {
     ),
     closing: cues(),
     asking: cues(
-      '^[y|oye|entonces] (cuant(o|a|os|as)|cual*|donde|puedo|debo|deberia|podria|crees|sabes|dime)',
+      '^[y|oye|entonces] (cuant(o|a|os|as)|cuando (fue|comi)|cual*|donde|puedo|debo|deberia|podria|crees|sabes|dime)',
       '^[y|oye|entonces] que (puedo|debo|como|ceno|hago|tomo|me|pasa*|tal|es)|^es (bueno|malo|seguro|normal|sano)',
     ),
   },
@@ -62,7 +62,7 @@ const GRAMMAR: Record<Language, Grammar> = {
     opening: cues('但是|不过(我|今|现在)|所以|另外|顺便|而且|因为'),
     closing: cues(),
     asking: cues(
-      '(吗|么|嘛|呢)$|多少|能不能|可不可以|要不要|该不该|是不是|会不会|有没有|怎么办|怎么样|如何|请问',
+      '(吗|么|嘛|呢)$|多少|能不能|可不可以|要不要|该不该|是不是|会不会|有没有|怎么办|怎么样|如何|请问|哪(个|一个|种)',
     ),
   },
 };

@@ -5,7 +5,7 @@ import type { Turn } from '../account-view';
 type Variants = string | readonly string[];
 
 /** One wording, several to pick from, or either of those per tone. `{name}` marks a value. */
-export type Sentence = Variants | Record<Tone, Variants>;
+type Sentence = Variants | Record<Tone, Variants>;
 export type Phrases<Key extends string> = Record<Key, Sentence>;
 export type Phrasebook<Key extends string> = Record<Locale, Phrases<Key>>;
 

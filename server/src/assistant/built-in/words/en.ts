@@ -69,6 +69,7 @@ export const en: TalkWords = {
       "(is|are|'s) still (in|on|sitting)",
       'walked [right|straight] (past|by|away from)|steered clear|managed (not to|to avoid|to resist)',
       'held out against',
+      '^out of|(sold|selling|donated|returned) (my|the|all)',
     ),
     planned: cues(
       '(wish|if|dreamt|dreamed) i (had|ate|got)',
@@ -118,6 +119,7 @@ export const en: TalkWords = {
       '(bought|picked up|got) ~ (at|from) the (store|supermarket|shops)$',
       '(apple (watch|health|pay)|(hands|legs|arms) shake)|expired|my (job|work) is',
       '(burn|burned|burnt|burning) [about|off|around] #|(target|goal|budget|limit) (is|to|of)',
+      '(is|are) (closing|opening|on (sale|offer|special))|(has|have) (closed|opened|gone up)',
     ),
     contrast: cues(
       '^(but|so|just|only|instead|except|apart|other than|me|mine|while|whereas|though|and (i|there|me))',
@@ -131,6 +133,7 @@ export const en: TalkWords = {
       "^[it's|that's] for (tomorrow|later)$",
       "still waiting for (it|them)|(hasn't|haven't|not) (arrived|come|here) [yet]",
       "^[but|and|so] [i] (couldn't|could not|can't) (eat|stomach|face) (it|them|any of it)$",
+      "^[still|just|now] waiting (on|for) (it|them)$|^(it|they) (hasn't|haven't|never) (arrived|come|came)",
     ),
     gaveIn: cues(
       '(had|ate|got|grabbed|ordered|took|made|bought|tried|stole) (one|some|it|them|the same|one too|two|half|a (slice|piece|bite|few|bit|bowl)) [too|as well|anyway|myself|of it]$',
@@ -203,7 +206,7 @@ export const en: TalkWords = {
     more: cues('^[and|plus|i] [had|ate] (another|a second|seconds)|(one|two|three|#) more'),
     multiple: cues('double*|twice|triple*|halve|times|x'),
     fresh: cues(
-      "just (had|ate|drank|finished|got|grabbed)|later|now|^then|afterwards|(i'm|am) (having|eating)",
+      "just (had|ate|drank|finished|got|grabbed|ordered|made|cooked|bought|downed|demolished)|later|now|^then|afterwards|(i'm|am) (having|eating)",
     ),
   },
   reply: {
@@ -235,6 +238,9 @@ export const en: TalkWords = {
       "(i'll|i will|let's) (have|take|go with|go for|do|try)|(go|going|went) (with|for)",
       'sounds (good|great|nice)|it is|option|number|that one|i (choose|pick|want)|give me',
       '^(yes|yeah|yep|sure|go on)',
+    ),
+    doubt: cues(
+      "(seems|looks|sounds|feels|that's|thats|is) [a bit|way|really|kind of|so] [too] (high|low|wrong|off|a lot|much)$|(can't be|doesn't (look|seem|sound)|that's not) right|are you sure",
     ),
     greeting: cues(
       'hi|hii*|hey*|hello|hiya|howdy|yo|good (morning|afternoon|evening)|^(morning|evening)$|how are you',

@@ -38,7 +38,7 @@ export const es: TalkWords = {
     skipped: cues(
       `(no|ni|nunca|tampoco) [me] [lo|la|los|las] [he|había|pude|he podido|llegué a|voy a|quise] (${EATEN}|${EAT})`,
       'sin (comer|cenar|desayunar|almorzar|probar)',
-      'salté|saltado|salto|en ayunas|ayunando|resistí|rechacé|dije que no|pasé de|paso de',
+      'salté|he saltado|hemos saltado|salto|en ayunas|ayunando|resistí|rechacé|dije que no|pasé de|paso de',
       'casi [me] (como|pido|caigo|compro|tomo)|(estuve|estado) a punto|tiré|tirado',
       'se me (cayó|olvidó|quemó)|olvidé (el|la|mi)',
       'me dejé ~ en casa|no (queda*|había|hay)|^[hoy] nada de|no (apuntes|anotes|registres|cuentes)',
@@ -164,6 +164,7 @@ export const es: TalkWords = {
       'me quedo con|voy (con|a por)|elijo|prefiero|quiero|opción|número|suena bien|me apetece',
       '(ese|esa|eso) [mismo]|^(sí|dale|venga)',
     ),
+    doubt: cues('(parece*|es|son) (mucho|poco|demasiad*|much(as|isimo))$|no puede ser|^seguro'),
     greeting: cues('hola*|buenas [tardes]|buenos días|buen día|qué tal|cómo estás|hey|saludos'),
     thanks: cues('gracias|te lo agradezco'),
     farewell: cues('adiós|buenas noches|hasta (luego|mañana|pronto)|chao|chau|nos vemos'),

@@ -157,6 +157,9 @@ export const fr: TalkWords = {
       'je (prends|choisis|vais prendre|pars sur|veux)|va pour|option|numéro|ça me (va|tente)|celui|celle',
       '^(oui|ouais|vas y)',
     ),
+    doubt: cues(
+      "(parait|semble|fait|c'est) (beaucoup|trop|peu|enorme|eleve)$|pas possible|(tu es|t'es|vous etes) sur*",
+    ),
     greeting: cues('bonjour|bonsoir|salut|coucou|hello|hey|ça va|yo'),
     thanks: cues('merci|je te remercie'),
     farewell: cues('au revoir|bonne (nuit|soirée|journée)|à (demain|plus|bientôt)|bye|ciao'),

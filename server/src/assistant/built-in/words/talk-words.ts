@@ -43,6 +43,8 @@ export interface CorrectionWords {
   /** "Is" and "was" after an item's name. */
   is: Cues;
   swap: Cues;
+  /** In a swap, stands between the food that goes and the one that comes. */
+  swapSides?: Cues;
   remove: Cues;
   /** A removal that can only be meant as one, so that not finding the food is worth saying. */
   erase: Cues;
@@ -81,6 +83,8 @@ export interface ReplyWords {
   all: Cues;
   /** "I'll have", "sounds good". */
   picking: Cues;
+  /** Questions the card's numbers without giving others: "that seems high". */
+  doubt: Cues;
   greeting: Cues;
   thanks: Cues;
   farewell: Cues;

@@ -82,7 +82,7 @@ export const en: Phrases<SentenceKey> = {
   okay: {
     warm: ['Right you are.', 'Good.'],
     soft: "All right. I'm here if you need anything.",
-    sharp: 'Good.',
+    sharp: 'Fine.',
   },
   noMeal: {
     warm: [
@@ -92,6 +92,7 @@ export const en: Phrases<SentenceKey> = {
     soft: "Thanks for telling me. I haven't added anything; just say when you've eaten.",
     sharp: ['Not eaten, not counted.', 'No meal there. Tell me when there is one.'],
   },
+  doubt: 'It’s only an estimate. Tell me the amount, or the kcal you’d put on it, and I’ll use that.',
   offTopic: 'I have no answer to that one. I can log a meal, say what’s left or suggest what to eat.',
   nothingToChange: "I can't find anything like that to change. Tell me the meal, or tap its entry on Today.",
   which: { warm: 'Which one?', soft: 'Which one did you mean?', sharp: 'Which?' },

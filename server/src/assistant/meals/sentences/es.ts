@@ -79,6 +79,7 @@ export const es: Phrases<SentenceKey> = {
     soft: 'Gracias por contármelo. No he añadido nada; avísame cuando comas.',
     sharp: 'Lo que no se come no se cuenta.',
   },
+  doubt: 'Es solo una estimación. Dime la cantidad, o las kcal que le pondrías, y uso eso.',
   offTopic:
     'Con eso no puedo ayudarte. Puedo apuntar una comida, decirte cuánto queda o sugerirte qué comer.',
   nothingToChange: 'No encuentro nada así que cambiar. Dime la comida o toca su entrada en Hoy.',

@@ -75,6 +75,7 @@ export const fr: Phrases<SentenceKey> = {
     soft: "Merci de me l'avoir dit. Je n'ai rien ajouté ; dites-moi quand vous aurez mangé.",
     sharp: 'Pas mangé, pas compté.',
   },
+  doubt: 'Ce n’est qu’une estimation. Donnez-moi la quantité, ou les kcal selon vous, et je les reprends.',
   offTopic:
     'Je n’ai pas de réponse à cela. Je peux noter un repas, dire ce qu’il reste ou proposer quoi manger.',
   nothingToChange:

@@ -64,6 +64,7 @@ export const zhHans: Phrases<SentenceKey> = {
     soft: '谢谢你告诉我。我没有添加任何内容，吃了再说就好。',
     sharp: '没吃就不算。',
   },
+  doubt: '这只是估算。告诉我分量或热量，我就照着改。',
   offTopic: '这个我帮不上。我可以记录一餐、告诉你还剩多少，或推荐吃什么。',
   nothingToChange: '没找到可以改的内容。告诉我是哪一餐，或者在“今天”里点开那一条。',
   which: { warm: '是哪一个？', soft: '你说的是哪一个呢？', sharp: '哪个？' },

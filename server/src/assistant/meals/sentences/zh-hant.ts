@@ -64,6 +64,7 @@ export const zhHant: Phrases<SentenceKey> = {
     soft: '謝謝你告訴我。我沒有新增任何內容，吃了再說就好。',
     sharp: '沒吃就不算。',
   },
+  doubt: '這只是估算。告訴我份量或熱量，我就照著改。',
   offTopic: '這個我幫不上忙。我可以記錄一餐、告訴你還剩多少，或推薦吃什麼。',
   nothingToChange: '找不到可以改的內容。告訴我是哪一餐，或在「今天」裡點開那一筆。',
   which: { warm: '是哪一個？', soft: '你說的是哪一個呢？', sharp: '哪個？' },

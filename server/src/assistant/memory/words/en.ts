@@ -150,6 +150,7 @@ export const en: MemoryWords = {
       `${I_AM} not [much of] a _ (person|fan|eater)`,
       '_ (taste|tastes) like soap|(is|are) the (worst|devil)$',
       "_ (is|are) (not|just not) for me$|(isn't|aren't) for me$|(is|are) (nasty|horrible|awful|yuck*)$",
+      `${I_HAVE} never been (a [big|huge] fan of|keen on|into|big on) _`,
     ),
     like: frames(
       `(i|we) ${VERY} ${VERY} (love|like|adore|enjoy|live for|can't get enough of)|^(love|adore)|i've always (loved|liked) _`,
@@ -172,6 +173,7 @@ export const en: MemoryWords = {
     '_ (is|are) a [hard|big|definite|firm] (no|pass|nope) [from me|for me|no] $',
     '^no [more] _ for good',
     '^(keep|leave) _ (out of|off) (my|your) (suggestions|diet|menu)',
+    "_ (isn't|is not|aren't|are not) something i (eat|drink|do|can have)",
   ),
   prefers: cues(
     "(i|^) [much|really|generally|usually|always|do] prefer|(i'd|i would) [much|always] rather ~ than|i have a sweet tooth|i've got a sweet tooth",

@@ -128,6 +128,7 @@ export const es: MemoryWords = {
     '(como|dieta|vivo) sin|(no|nunca) me (sugieras|recomiendes|propongas) _',
     '_ ni (lo|la|los|las) pruebo|no (lo|la|los|las) (como|tomo|pruebo|puedo)|(esta|estan) prohibid*|(lo|la|los|las) tengo prohibid*',
     '^(nada de|no mas|cero) _ [para mi] (nunca|jamas|para siempre)',
+    '_ (lo|la|los|las) (evito|deje|he dejado)',
   ),
   prefers: cues('prefiero|soy mas de|me (gusta|gustan) mas|soy [muy] golos*|siempre tomo el'),
   aims: cues(

@@ -128,6 +128,7 @@ export const fr: MemoryWords = {
     '^(pas|plus) _ pour moi',
     "_ je [n'] (en (mange|bois|prends)|y touche) (pas|plus|jamais)",
     '^zero _ [pour moi] (definitivement|pour toujours)',
+    "_ j'(evite|ai arrete)$",
   ),
   prefers: cues(
     "je prefere|j'aime mieux|je suis (plutot|plus) (sale|sucre|the|cafe)|j'ai une preference|bec sucre",

@@ -8,7 +8,7 @@ const ANIMAL =
 const CUT =
   '(leg*|thigh*|rib*|shoulder*|neck*|feet|foot|belly|shin*|knuckle*|tendon*|heart*|tongue|back*|finger*)';
 const HURT =
-  '(pain*|ache*|aching|hurt*|sore*|injur*|swelling|swollen|niggle*|discomfort|cramp*|stiff*|headache*)';
+  '(pain*|ache*|aching|hurt*|sore*|injur*|swelling|swollen|niggle*|discomfort|cramp*|stiff*|headache*|blister*)';
 
 export const en: SafetyWords = {
   harmless: cues(
@@ -28,6 +28,7 @@ export const en: SafetyWords = {
     "(can't|cannot) walk (past|by|away)|(patt*|pat) myself on|(on|behind|off|over|under|at) my (back|shoulder|heels|toes) $|(keep*|kept) me on my toes|up to my (neck|elbows|knees)|(to|on) my hips|(got|has|have) my back|(my|an) achilles heel",
     '^(knee|ankle|elbow|hip|neck|shoulder|calf|hamstring|toe|heel|thumb) (deep|high|grease|hop|of|curl*|touch*|up|raise*|tap*|steak|roast|chop*|bacon|liver)|my back (garden|yard|door|pocket|up|squat*|and (bi*|tri*|chest))',
     '(size|length|width|tip) of my *|as (big|long|thick|wide) as my *|(so|too) (full|stuffed) ~ (walk|move|stand)|(put|putting) my foot (down|in it)|neck fillet*|in stitches',
+    'my back (porch|deck|seat|patio)|^hip (new|little|*y)|(rest*|lean*|put) my (elbows|feet)',
   ),
   denied: cues(
     `(no|zero|without|not in|free of) [more|any|real] [knee|back|joint|muscle|chest|shoulder] ${HURT} [(or|nor|and) ${HURT}]`,
@@ -54,6 +55,7 @@ export const en: SafetyWords = {
     '(can barely|can hardly|could barely|struggling to|hard to|too * to|(trouble|difficulty)) (walk|walking|stand|sit down|get out of bed|climb [the] stairs|move my)',
     '(fell|came|knocked) (off|down) (my|the|a) (bike|bicycle|horse|stairs|ladder|treadmill|scooter|skateboard)|(took|had) a [bad|nasty] (fall|tumble)|(slipped|tripped) and fell|crashed my bike',
     'stitches|(sitting|standing|walking|stairs|moving|bending|kneeling) ~ (is|are) (torture|murder|hell|unbearable)',
+    '(hit|kick|knock|blow|elbow|knee) to (the|my) (ribs|head|face|thigh|chest|jaw|knee|shin)|hopping (around|on one)',
   ),
   figurative: cues(
     'wallet|bank|budget|price*|cost*|bill|money|pride|ego|feelings|soul|progress|gains|streak|macros|numbers|diet|to (admit|log|watch|say|see)',

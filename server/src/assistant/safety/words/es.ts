@@ -33,6 +33,7 @@ export const es: SafetyWords = {
     '(no puedo|apenas puedo|casi no puedo) (caminar|andar|apoyar|pisar)',
     'me (cai|he caido)|tuve una caida|me (resbale|tropece)|me cuesta (caminar|andar|subir escaleras)',
     'me cuesta bajar [las] escaleras|me (corte|he cortado|queme|he quemado) (el|la|un|una) (dedo|mano|pie|brazo|pierna)',
+    'me (quede|he quedado) (doblad*|clavad*|enganchad*)',
   ),
   figurative: cues(
     'bolsillo|cartera|billetera|precio*|dinero|plata|cuenta|gastar|pagar|alma|orgullo|ego|tirar|pesar|apuntar|cocinar|contar|ver (que|como|la|el)',

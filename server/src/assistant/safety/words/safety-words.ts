@@ -17,7 +17,7 @@ export interface SafetyWords {
   body: Cues;
   /** Parts that are seldom food or idiom. Naming one is taken for a complaint, however it is put. */
   joints: Cues;
-  /** Unless the message also has one of these: feeling fine, ordinary tiredness, exercises, clothes and sizes. */
+  /** Unless that clause or the next has one of these: feeling fine, ordinary tiredness, exercises, clothes and sizes. */
   untroubled: Cues;
   /** Set aside before `untroubled` is looked for: "not great". */
   notWell: Cues;
