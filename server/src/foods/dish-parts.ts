@@ -20,6 +20,7 @@ const MIXED_IN_SHARE = 0.25;
 const VEGETABLE_SHARE = 0.12;
 const CHEESE_SHARE = 0.1;
 const DIP_GRAMS = 60;
+const BREAD_GRAMS_PER_SPREAD = 40;
 // Above this many kcal in 100 g, a grain or a drink is a dry one, to be made up.
 const DRY_KCAL = 300;
 // Above this much fat in 100 g, a dish was cooked in fat already.
@@ -27,6 +28,8 @@ const RICH_FAT_G = 5;
 // A sauce leaner than this is one that food is cooked in, not a condiment.
 const THIN_SAUCE_KCAL = 200;
 const MILK_ON_CEREAL_SHARE = 0.75;
+// Said after a dish that has such meat, these only spell it out: "lasagna with beef".
+const MEATS = ['meat', 'beef', 'ground-beef', 'pork', 'ham', 'chicken', 'fish', 'seafood', 'shrimp'];
 
 function isSamePart(part: CatalogueFood, named: CatalogueFood): boolean {
   if (baseKeyOf(part) === baseKeyOf(named) || named.key.split('-').includes(part.key)) return true;
@@ -58,10 +61,13 @@ export function hasPart(dish: CatalogueFood, named: CatalogueFood): boolean {
 export function isAlreadyIn(dish: CatalogueFood, named: CatalogueFood): boolean {
   if (`-${dish.key}-`.includes(`-${named.key}-`)) return true;
   if (named.key === 'sugar') return dish.traits?.includes('sweetened') ?? false;
-  if (dish.group === 'desserts') return /^(icing|sprinkles|chocolate|nuts|fruit|raisins)/.test(named.key);
+  if (dish.group === 'desserts' && !/^(ice-cream|frozen-)/.test(dish.key))
+    return /^(icing|sprinkles|chocolate|nuts|fruit|raisins)/.test(named.key);
   if (/^(smoothie|milkshake|trail-mix)/.test(dish.key)) return isKind(named, 'fruit', 'drink', 'vegetable');
   if (/rice|beans/.test(named.key))
     return /^(burrito|nachos)/.test(dish.key) || (dish.group === 'soups' && isKind(named, 'vegetable'));
+  if (isKind(dish, 'dish') && MEATS.includes(named.key))
+    return named.tags.every((tag) => dish.tags.includes(tag));
   const isNamedForFillings = isKind(dish, 'filled') && dish.group !== 'sandwiches' && dish.group !== 'eggs';
   return isNamedForFillings && isKind(named, 'protein', 'vegetable', 'cheese') && named.group !== 'eggs';
 }
@@ -88,6 +94,14 @@ export function additionGrams(host: CatalogueFood | undefined, added: CatalogueF
   if (isKind(added, 'drink')) return isKind(host, 'drink', 'starch') ? added.addOn : undefined;
   const isSide = isKind(added, 'starch', 'bread') || isKind(host, 'protein', 'starch');
   return isSide ? undefined : added.addOn;
+}
+
+/** How many helpings of a spread go on a count of slices. Small ones share a helping. */
+export function spreadsOn({ listed, amount }: Served, added: CatalogueFood): number {
+  const isSpread = isKind(added, 'seasoning', 'fat') || added.key.endsWith('-butter');
+  const isCounted = amount.unit === 'piece' || amount.unit === 'slice';
+  if (!isSpread || !isCounted || !isKind(listed, 'bread')) return 1;
+  return Math.max(1, Math.min(amount.quantity, (amount.grams ?? 0) / BREAD_GRAMS_PER_SPREAD));
 }
 
 /** The weight of what a food was cooked in or mixed with; 0 when its numbers cover that. */

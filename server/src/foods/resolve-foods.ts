@@ -16,6 +16,7 @@ import {
   ingredientGrams,
   isWeighedWith,
   partOf,
+  spreadsOn,
   type Part,
   type Served,
 } from './dish-parts';
@@ -96,7 +97,8 @@ function fitToHost(helping: Helping, host: Helping | undefined): boolean {
   if (host && dish && (role === 'ingredient' || isWeighedWith(dish, named)))
     return mixInto(host, dish, helping, named);
   const grams = additionGrams(dish?.listed, named);
-  if (grams !== undefined && !hasOwnPortion(helping)) helping.amount = inGrams(grams);
+  if (grams !== undefined && !hasOwnPortion(helping))
+    helping.amount = inGrams(grams * (dish ? spreadsOn(dish, named) : 1));
   return true;
 }
 

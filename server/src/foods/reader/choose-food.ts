@@ -68,7 +68,9 @@ function longestName(
       (isFilled && hasMeat(name.listed) && !hasMeat((best ?? head).listed)) ||
       (!best && isSameFamily(name.listed, head.listed) && !headWords.includes(name.words[0] ?? ''));
     if (lead < 0 || (lead === 0 && !winsTie)) continue;
-    const isShown = (word: string): boolean => !isTopped || name.listed.names.en[0].includes(word);
+    const isShown = (word: string): boolean =>
+      !isKind(head.listed, 'treat') ||
+      name.listed.names[lexicon.language.locale]?.[0]?.includes(word) === true;
     const isSaid = (word: string): boolean =>
       own.has(word) || ((takesParts || name.hasJoiner) && fromParts.has(word) && isShown(word));
     const keepsHead =
@@ -152,7 +154,10 @@ export function chooseFood(
   const covered = new Set(present.filter((part) => isInName(part.token)));
   const describing = foods.filter((token) => token !== head && !isInName(token));
 
-  const lent = describing.flatMap(({ listed }): Trait[] =>
+  const flavours = describing.filter(
+    (token) => !isServedWith(tokens, token, head.listed) || isKind(token.listed, 'fat'),
+  );
+  const lent = flavours.flatMap(({ listed }): Trait[] =>
     isKind(listed, 'fat') ? ['withFat'] : traitsLentBy(listed),
   );
   const named = name?.listed ?? head.listed;
@@ -174,6 +179,8 @@ export function chooseFood(
   const extras = describing.flatMap((token) => {
     const role =
       givesWayTo(token.listed, listed) || isShapeOf(token, listed) ? undefined : extraRole(token, listed);
+    if (!role && isServedWith(tokens, token, listed))
+      return [{ listed: token.listed, token, role: 'addition' as const }];
     return role ? [{ listed: token.listed, token, role }] : [];
   });
   const namesFat = [...describing, ...parts.map((part) => part.token)].some((token) =>

@@ -59,6 +59,7 @@ function clearlyDescribes(describing: CatalogueFood, head: CatalogueFood): boole
   if (givesWayTo(head, describing)) return true;
   if (head.key === 'sauce' || (head.key === 'pizza' && isKind(describing, 'dish'))) return true;
   if (isKind(head, 'filled')) return isKind(describing, 'protein', 'cheese', 'vegetable', 'seasoning');
+  if (head.group === 'desserts' && describing.key.startsWith('chocolate')) return true;
   return isKind(head, 'treat', 'drink') && isKind(describing, 'fruit', 'seasoning');
 }
 

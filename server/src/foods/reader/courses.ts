@@ -87,12 +87,11 @@ function roleOf(phrase: FoodPhrase, course: Course | undefined, lexicon: Lexicon
   const isSide = food && !isTopping(food) && !isInDish && only(tokens, 'number', 'unit').length > 0;
   // "150 g de merluza con judías" weighs the fish alone.
   const isBesideWeighed =
-    language.headFirst &&
-    joiner === 'with' &&
     !isBare(course.main) &&
     isKind(dish, 'protein', 'starch', 'vegetable') &&
     isKind(food, 'protein', 'vegetable');
-  if (isBesideWeighed) return 'main';
+  const isMeatBesideDish = dish?.group === 'dishes-french' && !isInDish && isKind(food, 'protein');
+  if (language.headFirst && joiner === 'with' && (isBesideWeighed || isMeatBesideDish)) return 'main';
   // In 定食 ご飯大盛り the rice is the set's own.
   const isItsRice =
     joiner === 'comma' &&
@@ -127,7 +126,7 @@ function roleOf(phrase: FoodPhrase, course: Course | undefined, lexicon: Lexicon
   )
     return isBare(phrase) ? lastRole : 'addition';
   const isSeasoning =
-    isKind(food, 'seasoning', 'fat') && (joiner === 'and' || isKind(dish, 'drink', 'cereal'));
+    isKind(food, 'seasoning', 'fat') && (joiner === 'and' || isKind(dish, 'drink', 'cereal', 'bread'));
   return (isSeasoning && isBare(phrase)) ||
     (joiner === 'comma' && lastRole === 'addition' && isTopping(food) && !isKind(food, 'drink'))
     ? 'addition'

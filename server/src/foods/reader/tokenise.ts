@@ -98,7 +98,8 @@ function pickMeaning(
   const [first] = meanings;
   const food = meanings.find(isFoodMeaning);
   const unit = meanings.find(({ role }) => role === 'unit');
-  if (unit && before?.role === 'number' && isCjk(following[0]?.atoms[0]?.script ?? 'han')) return unit;
+  const isCounter = before?.role === 'number' && isCjk(following[0]?.atoms[0]?.script ?? 'han');
+  if (unit && isCounter && !headFirst) return unit;
   if (unit && headFirst && meanings[1]?.role === 'unit') return unitOfNextFood(meanings, following) ?? unit;
   // Where adjectives follow their noun, one that opens a phrase is a noun: "un helado de mango".
   const opensPhrase = before === undefined || NOUN_OPENERS.includes(before.role);
@@ -112,6 +113,12 @@ function pickMeaning(
   if (!food || (first?.role !== 'unit' && first?.role !== 'trait' && first?.role !== 'size')) return first;
   const next = following.find((match) => !['link', 'trait'].includes(match.meanings[0]?.role ?? ''));
   return isFoodMeaning(before) || isFoodMeaning(next?.meanings[0]) ? first : food;
+}
+
+/** A food that is called by what it comes in has that size: "deux pintes". */
+function vesselOf(picked: Meaning | undefined, { meanings }: Match): Meaning | undefined {
+  if (picked?.role !== 'food') return undefined;
+  return meanings.find((meaning) => meaning.role === 'unit' && meaning.unit in picked.listed.units);
 }
 
 function rarityOfRun(atoms: Atom[], language: Language): Rarity {
@@ -158,6 +165,8 @@ export function tokenise(text: string, locale: Locale, ownFoods: readonly FoodDr
   const tokens: Token[] = [];
   joinUnknown(best.matches).forEach((match, at, matches) => {
     const meaning = pickMeaning(match, tokens.at(-1), matches.slice(at + 1, at + 4), best.lexicon.language);
+    const vessel = best.lexicon.language.headFirst && vesselOf(meaning, match);
+    if (vessel) tokens.push(tokenOf(vessel, match.atoms));
     tokens.push(tokenOf(meaning ?? unknownMeaning(match, best.lexicon.language), match.atoms));
   });
   return { tokens, lexicon: best.lexicon };
