@@ -1,7 +1,7 @@
 import { LOCALES } from '@tracker/core/records/vocabulary';
 import { expect, it } from 'vitest';
 
-import { translation as english } from '../../mobile/locales/en';
+import english from '../../mobile/locales/en.json';
 
 const PLURAL = /_(one|many|other)$/;
 
@@ -14,7 +14,7 @@ function flatten(strings: object, prefix = ''): [string, string][] {
 const placeholders = (text: string) => [...new Set(text.match(/{{\w+}}/g))].sort();
 
 it.each(LOCALES)('%s has every string, with its plural forms and placeholders', async (locale) => {
-  const strings = new Map(flatten((await import(`../../mobile/locales/${locale}/index.ts`)).translation));
+  const strings = new Map(flatten((await import(`../../mobile/locales/${locale}.json`)).default));
   const forms = new Intl.PluralRules(locale).resolvedOptions().pluralCategories;
   const source = flatten(english).filter(([key]) => !key.endsWith('_one'));
   const expected = source.flatMap(([key]) =>

@@ -3,7 +3,7 @@ import type { Locale } from '@tracker/core/records/vocabulary';
 import type { SignedInClient } from '@tracker/server/stand-in/client';
 import type { Page } from 'playwright-core';
 
-import type { translation } from '../../mobile/locales/en';
+import type english from '../../mobile/locales/en.json';
 import { button, field } from '../support/actions';
 import { madeUpHistory } from '../support/history';
 import { daysAgo } from '../support/rows';
@@ -13,7 +13,7 @@ export interface Stage {
   account: SignedInClient;
   locale: Locale;
   /** The app's strings in the scene's language. */
-  words: typeof translation;
+  words: typeof english;
 }
 
 export interface Scene {

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import type { Locale } from '@tracker/core/records/vocabulary';
 import type { StandIn } from '@tracker/server/stand-in/stand-in';
 import type { Browser, Page, ViewportSize } from 'playwright-core';
@@ -37,9 +39,7 @@ export async function visit(
   { server, browser, viewport, locale }: Visit,
   look: (page: Page, scheme: Scheme) => Promise<string[]>,
 ): Promise<string[]> {
-  const { translation } = (await import(`../../mobile/locales/${locale}/index.ts`)) as {
-    translation: Stage['words'];
-  };
+  const words = JSON.parse(readFileSync(`mobile/locales/${locale}.json`, 'utf8')) as Stage['words'];
   const account = await server.signIn();
   const { rejected } = await account.push([
     ...(scene.isNewcomer ? [] : [ONBOARDED]),
@@ -54,7 +54,7 @@ export async function visit(
     permissions: scene.permissions,
   });
   try {
-    const stage: Stage = { page, account, locale, words: translation };
+    const stage: Stage = { page, account, locale, words };
     await scene.before?.(stage);
     await (scene.isSignedOut ? page.goto('/') : openSignedIn(page, account, scene.path));
     await scene.act?.(stage);

@@ -1,5 +1,11 @@
 // Everything that the opening screen does not need. It is one bundle, because Metro moves whatever
 // two lazy bundles share into one that loads at start.
+
+// Run as the bundle arrives, rather than under the first tap that opens Chat or a sheet.
+import '@gorhom/bottom-sheet';
+import 'formik';
+import 'react-native-markdown-display';
+
 export { AboutScreen } from '@/features/about/about-screen';
 export { ActivityScreen } from '@/features/activity/activity-screen';
 export { CalendarScreen } from '@/features/calendar/calendar-screen';

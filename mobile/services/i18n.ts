@@ -3,16 +3,16 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { translation } from '@/locales/en';
+import english from '@/locales/en.json';
 
-const LOADERS: Record<Locale, () => Promise<{ translation: object }>> = {
-  en: async () => ({ translation }),
-  es: () => import('@/locales/es'),
-  fr: () => import('@/locales/fr'),
-  ja: () => import('@/locales/ja'),
-  ko: () => import('@/locales/ko'),
-  'zh-Hans': () => import('@/locales/zh-Hans'),
-  'zh-Hant': () => import('@/locales/zh-Hant'),
+const LOADERS: Record<Locale, () => Promise<{ default: object }>> = {
+  en: async () => ({ default: english }),
+  es: () => import('@/locales/es.json'),
+  fr: () => import('@/locales/fr.json'),
+  ja: () => import('@/locales/ja.json'),
+  ko: () => import('@/locales/ko.json'),
+  'zh-Hans': () => import('@/locales/zh-Hans.json'),
+  'zh-Hant': () => import('@/locales/zh-Hant.json'),
 };
 
 const TRADITIONAL_CHINESE = /-(Hant|TW|HK|MO)\b/;
@@ -22,7 +22,7 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation } },
+  resources: { en: { translation: english } },
   initAsync: false,
   // React Native draws strings as text, so escaping would show entities.
   interpolation: { escapeValue: false },
@@ -48,6 +48,6 @@ export function currentLocale(): Locale {
 
 export async function switchLanguage(locale: Locale): Promise<void> {
   if (locale === currentLocale()) return;
-  i18n.addResourceBundle(locale, 'translation', (await LOADERS[locale]()).translation);
+  i18n.addResourceBundle(locale, 'translation', (await LOADERS[locale]()).default);
   await i18n.changeLanguage(locale);
 }

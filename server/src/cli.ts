@@ -5,7 +5,7 @@ import { setFlagsFromString } from 'node:v8';
 import manifest from '../../package.json';
 import { openDatabase } from './database/open-database';
 import { createLog } from './log';
-import { connectModel } from './model/model';
+import { connectModel } from './model/connect-model';
 import { startServer } from './server';
 import { readSettings } from './settings';
 import { StartError } from './start-error';

@@ -12,7 +12,7 @@ export function showDay(day: string | null): void {
   useChosenDay.setState({ day: day !== null && day < useClock.getState().today ? day : null });
 }
 
-export function useShownDay(): { day: string; isToday: boolean } {
+function useShownDay(): { day: string; isToday: boolean } {
   const today = useToday();
   const day = useChosenDay((state) => state.day) ?? today;
   return { day, isToday: day === today };

@@ -1,7 +1,4 @@
-import type { Logger } from 'pino';
 import type { z } from 'zod';
-
-import type { ModelSettings } from '../settings';
 
 /** One structured question to the model. */
 export interface ModelTask<Answer, Result> {
@@ -25,9 +22,4 @@ export class InvalidAnswer extends Error {}
 export interface Model {
   /** Null after a deadline, a refusal, an error or a second invalid answer. The log says which. */
   ask: <Answer, Result>(task: ModelTask<Answer, Result>) => Promise<Result | null>;
-}
-
-/** The SDK is loaded by the first question, so a server with no model never pays for it. */
-export function connectModel(settings: ModelSettings | undefined, log: Logger): Model | undefined {
-  return settings && { ask: async (task) => (await import('./ask')).ask(task, settings, log) };
 }

@@ -1,4 +1,4 @@
-import type { TrainingNames } from './training-names';
+import type { TrainingNames } from './name-keys';
 
 export const en: TrainingNames = {
   warmUp: 'Warm-up: easy cardio and joint circles',

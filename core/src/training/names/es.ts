@@ -1,4 +1,4 @@
-import type { TrainingNames } from './training-names';
+import type { TrainingNames } from './name-keys';
 
 export const es: TrainingNames = {
   warmUp: 'Calentamiento: cardio suave y movilidad',

@@ -1,4 +1,4 @@
-import type { TrainingNames } from './training-names';
+import type { TrainingNames } from './name-keys';
 
 export const fr: TrainingNames = {
   warmUp: 'Échauffement : cardio léger et mobilité',

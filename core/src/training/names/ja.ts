@@ -1,4 +1,4 @@
-import type { TrainingNames } from './training-names';
+import type { TrainingNames } from './name-keys';
 
 export const ja: TrainingNames = {
   warmUp: 'ウォームアップ（軽い有酸素と関節回し）',

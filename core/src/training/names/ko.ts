@@ -1,4 +1,4 @@
-import type { TrainingNames } from './training-names';
+import type { TrainingNames } from './name-keys';
 
 export const ko: TrainingNames = {
   warmUp: '워밍업: 가벼운 유산소와 관절 돌리기',

@@ -1,4 +1,4 @@
-import type { TrainingNames } from './training-names';
+import type { TrainingNames } from './name-keys';
 
 export const zhHans: TrainingNames = {
   warmUp: '热身：轻松有氧和关节活动',

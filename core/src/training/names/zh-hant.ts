@@ -1,4 +1,4 @@
-import type { TrainingNames } from './training-names';
+import type { TrainingNames } from './name-keys';
 
 export const zhHant: TrainingNames = {
   warmUp: '暖身：輕鬆有氧和關節活動',

@@ -1,5 +1,5 @@
 import { createLog } from '../../log';
-import { connectModel } from '../../model/model';
+import { connectModel } from '../../model/connect-model';
 import { readSettings, type Environment } from '../../settings';
 import type { Reply } from '../compose-reply';
 import type { Conversation } from '../conversation';

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { createLog } from '../../log';
 import { readSettings } from '../../settings';
 import { startScriptedModel } from '../../stand-in/scripted-model';
-import { connectModel, InvalidAnswer } from '../model';
+import { connectModel } from '../connect-model';
+import { InvalidAnswer } from '../model';
 
 const endpoint = await startScriptedModel();
 afterAll(endpoint.close);
