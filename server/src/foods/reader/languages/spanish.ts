@@ -204,7 +204,7 @@ export const SPANISH: Language = {
     glutenFree: 'sin gluten',
     vegan: 'vegan(o|a)',
     plain: 'natural',
-    flavoured: 'de sabor(|es), de vainilla',
+    flavoured: 'de sabor(|es), (|de )vainilla',
     noFat: 'sin (aceite|nada de aceite)',
     homemade: 'caser(o|a), hech(o|a) en casa',
     thin: 'fin(o|a), delgad(o|a)',
