@@ -7,10 +7,11 @@ import { withCarriedUnits } from './reader/carried-units';
 import { readInContext } from './reader/context';
 import { courseMentions, type Source } from './reader/course-mentions';
 import { coursesOf, type Course } from './reader/courses';
-import { joinDescriptions, withoutLikenesses } from './reader/descriptions';
+import { joinDescriptions, withoutAllusions } from './reader/descriptions';
 import { joinFillings } from './reader/fillings';
 import { foldNumbers } from './reader/fold-numbers';
 import { gatherPhrases, type FoodPhrase } from './reader/gather-phrases';
+import { spreadEach, withoutHeadings } from './reader/listed-amounts';
 import { phrasesOf } from './reader/phrases';
 import { withoutRepeats } from './reader/repeats';
 import { shareFigure } from './reader/shared-figure';
@@ -46,7 +47,7 @@ export function readFoods(typed: string, locale: Locale, ownFoods: readonly Food
   const { language } = lexicon;
   const phrases = gatherPhrases(
     joinDescriptions(
-      phrasesOf(withoutLikenesses(withCarriedUnits(foldNumbers(tokens), language)), language),
+      phrasesOf(withoutAllusions(withCarriedUnits(foldNumbers(tokens), language)), language),
       language,
       text,
     ),
@@ -54,7 +55,10 @@ export function readFoods(typed: string, locale: Locale, ownFoods: readonly Food
     text,
   );
   const courses = coursesOf(
-    readInContext(withoutRepeats(joinFillings(phrases, language)), language),
+    readInContext(
+      withoutHeadings(withoutRepeats(spreadEach(joinFillings(phrases, language))), language, text),
+      language,
+    ),
     lexicon,
   );
   return mentionsOf(courses, { text, lexicon }, locale);

@@ -1,10 +1,13 @@
+import { isAlreadyIn } from '../dish-parts';
 import { isKind } from '../food-kinds';
 import type { FoodPhrase } from './gather-phrases';
 import type { Language } from './language';
 import { is, only, type Token } from './token';
 
 function isFilling(token: Token | undefined): boolean {
-  return is(token, 'food') && isKind(token.listed, 'protein', 'cheese', 'vegetable', 'fruit', 'seasoning');
+  if (!is(token, 'food')) return false;
+  const isPlainRice = token.listed.key === 'rice' && token.atoms[0]?.text === 'rice';
+  return isPlainRice || isKind(token.listed, 'protein', 'cheese', 'vegetable', 'fruit', 'seasoning');
 }
 
 function isUncounted({ tokens, later }: FoodPhrase): boolean {
@@ -29,6 +32,8 @@ function describesNext(first: FoodPhrase, second: FoodPhrase, isListOpen: boolea
   const dish = foods.findLast(takesFillings);
   if (!dish || !isLoneFilling(first) || !is(second.tokens[0], 'food')) return false;
   if (only(second.tokens, 'number', 'unit').length > 0) return false;
+  const rice = only(first.tokens, 'food').find(({ listed }) => listed.key === 'rice');
+  if (rice && !isAlreadyIn(dish.listed, rice.listed)) return false;
   const hasUnit = only(first.tokens, 'unit').length > 0;
   if (hasUnit && dish.listed.group === 'salads') return false;
   // In "two turkey, | ham and cheese sandwiches" the list closes inside the dish's name.

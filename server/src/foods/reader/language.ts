@@ -37,6 +37,8 @@ export type Filler =
   | 'noise'
   /** Makes a description of the food before it: "stew type", "orange fleshed". */
   | 'likeness'
+  /** Makes a place or a time of the food before it: "coffee shop", "pizza night". */
+  | 'setting'
   /** Names a part of another food after the food before it: "fruit filling", "chocolate coated". */
   | 'aspect'
   /** Makes the food before it a place or something else uneaten: 빵집, ラーメン屋. */

@@ -14,7 +14,7 @@ export type Meaning =
   | { role: Joiner | Filler | Macro }
   | { role: 'food'; listed: CatalogueFood; isIngredient?: true }
   | { role: 'own'; foodId: string }
-  | { role: 'number'; value: number; multiplies?: true; adds?: true }
+  | { role: 'number'; value: number; multiplies?: true; adds?: true; isShare?: true }
   | { role: 'unit'; unit: Unit; times: number }
   | { role: 'size'; size: Size }
   | { role: 'trait'; trait: Trait }
