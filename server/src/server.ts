@@ -1,7 +1,10 @@
 import { createApp } from './app';
 import type { OpenDatabase } from './database/database';
+import { readFoods } from './foods/read-foods';
 import { listen, type Listener } from './http/listen';
 import type { Services } from './services';
+
+const WARM_UP_DELAY_MS = 1000;
 
 /** Serves the app on an open database, and closes the database when the server closes or cannot start. */
 export async function startServer(
@@ -10,6 +13,8 @@ export async function startServer(
 ): Promise<Listener> {
   try {
     const listener = await listen(await createApp({ ...services, database }), services.settings);
+    // The first reading builds the reader's index. Doing it now spares the first message the wait.
+    setTimeout(() => readFoods('two eggs and toast', 'en', []), WARM_UP_DELAY_MS).unref();
     return { url: listener.url, close: () => listener.close().finally(closeDatabase) };
   } catch (error) {
     await closeDatabase();
