@@ -11,6 +11,7 @@ describe('which foods a Korean, Japanese or Chinese message names', () => {
     ['what was not eaten is left out', '커피 안 마셨고 녹차 마셨어', 'ko', ['green-tea']],
     ['what was not eaten is left out', 'ご飯は食べてない、味噌汁だけ', 'ja', ['miso-soup']],
     ['what was not eaten is left out', '米饭没吃，吃了两个鸡腿', 'zh-Hans', ['chicken-leg']],
+    ['a shared last syllable is no repeat', '맥주를 마시고 소주도 마셨어', 'ko', ['beer', 'soju']],
     ['night is not chestnuts', '밤 10시에 라면', 'ko', ['ramyeon']],
     ['a dish includes its meat', '돼지고기 수육 150g', 'ko', ['bossam']],
     ['a topping names one pizza', '떡볶이피자', 'ko', ['pizza']],
