@@ -1,4 +1,4 @@
-import type { Locale } from '@tracker/core/records/vocabulary';
+import { TONES, type Locale } from '@tracker/core/records/vocabulary';
 import { expect, test } from 'vitest';
 
 import { readFoods } from '../../foods/read-foods';
@@ -110,4 +110,12 @@ test('"just made" starts a meal of its own, and doubt changes nothing', () => {
   chat.say('just made a smoothie');
   expect(chat.say('that seems high').text).toContain('only an estimate');
   expect(chat.rows('card').map(({ status }) => status)).toEqual(['pending', 'pending']);
+});
+
+test.each(TONES)('the %s tone never greets two meals in a row with the same words', (tone) => {
+  const chat = new Conversation().add('preference', { id: 'tone', tone });
+  const texts = ['toast', 'an apple', 'soup', 'a taco', 'rice', 'a pear', 'sushi', 'a bagel'].map(
+    (meal) => chat.say(`just had ${meal}`).text,
+  );
+  expect(texts.filter((text, at) => text === texts[at - 1])).toEqual([]);
 });

@@ -112,7 +112,7 @@ export function readInstructions(message: Message, turn: Turn): Instruction[] {
     groups.flat().flatMap(({ spans }) => spans),
   );
   const leadsWithFix = fixComesFirst(clauses, bare);
-  const sides = words.swapSides?.findAll(message.key) ?? [];
+  const sides = words.swapSides.findAll(message.key);
   return groups.map((group) => {
     const cues = new Set(group.flatMap((clause) => [...clause.cues]));
     const action = actionOfAll(group);

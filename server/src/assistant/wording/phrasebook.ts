@@ -14,13 +14,21 @@ export interface Voice {
   tone: Tone;
   /** The same seed gives the same wording, so a message sent twice reads the same. */
   seed: string;
+  /** The latest replies, whose wordings are passed over while there are others. */
+  recent?: readonly string[];
 }
 
 /** A list is written out as "a, b and c". */
 export type Values = Record<string, string | number | readonly string[]>;
 
+const REPLIES_NOT_ECHOED = 2;
+
 export function voiceOf({ request, account }: Turn): Voice {
-  return { locale: request.locale, tone: account.preferences.tone, seed: request.id };
+  const recent = account.messages
+    .filter(({ role }) => role === 'assistant')
+    .slice(-REPLIES_NOT_ECHOED)
+    .map(({ text }) => text);
+  return { locale: request.locale, tone: account.preferences.tone, seed: request.id, recent };
 }
 
 /** A number from 0 up to 1 that depends only on the seed (FNV-1a, then mixed). */
@@ -60,10 +68,12 @@ function variantsOf(sentence: Sentence, tone: Tone): readonly string[] {
 export function say<Key extends string>(
   book: Phrasebook<Key>,
   key: NoInfer<Key>,
-  { locale, tone, seed }: Voice,
+  { locale, tone, seed, recent = [] }: Voice,
   values: Values = {},
 ): string {
-  const variants = variantsOf(book[locale][key], tone);
+  const all = variantsOf(book[locale][key], tone);
+  const fresh = all.filter((variant) => !recent.some((text) => text.includes(variant)));
+  const variants = fresh.length > 0 ? fresh : all;
   const template = variants[Math.floor(seededFraction(`${seed}/${key}`) * variants.length)] ?? '';
   return template.replace(/\{(\w+)\}/g, (_, name: string) => {
     const value = values[name];

@@ -176,6 +176,7 @@ export const en: TalkWords = {
       'instead [of]|rather than|in place of|swap*|switch*|replac*|substitut*|sub|^not',
       "(wasn't|weren't|was not|were not|isn't)|not (a|an|the|my|#|one|two|three|today|yesterday)",
     ),
+    swapSides: cues(),
     remove: cues(
       '^[and|oh|but|actually|also|sorry] [there was|there were|it had|i had|with] (no|without|minus|hold|skip|skipped|lose|less)',
       "[i] (didn't|did not|never) [actually|even] (eat|have|drink|touch|get|ate|had|finish)",

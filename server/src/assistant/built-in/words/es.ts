@@ -118,6 +118,7 @@ export const es: TalkWords = {
       'en (vez|lugar) del|en (vez|lugar) de|en su lugar|(cambia|sustituye|reemplaza)*',
       'no (era|eran|fue|fueron|es|son)|sino|^no (un|una|el|la|de|#|dos|tres|hoy|ayer)',
     ),
+    swapSides: cues(),
     remove: cues(
       '^[y|pero|ah|perdón] [era|iba|mejor] (sin|menos|nada de)|no (llevaba|tenía|había)',
       'no [me] [he] (comí|tomé|bebí|comido|tomado|probé)|olvida|^no',

@@ -110,6 +110,7 @@ export const fr: TalkWords = {
       "[ce] (n'était|c'était|c'est) pas",
       "^[et|non] pas (un|une|le|la|l'|du|des|au|#|deux|trois|aujourd'hui|hier|ce)",
     ),
+    swapSides: cues(),
     remove: cues(
       "^[et|mais|ah|en fait] [c'était] (sans|moins|pas (de|d'))|[il] [n'] y avait pas [de|d']",
       "[je|j'] [n'] ai pas (mangé|pris|bu|touché)|oublie",

@@ -44,7 +44,7 @@ export interface CorrectionWords {
   is: Cues;
   swap: Cues;
   /** In a swap, stands between the food that goes and the one that comes. */
-  swapSides?: Cues;
+  swapSides: Cues;
   remove: Cues;
   /** A removal that can only be meant as one, so that not finding the food is worth saying. */
   erase: Cues;

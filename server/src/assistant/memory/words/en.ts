@@ -151,6 +151,7 @@ export const en: MemoryWords = {
       '_ (taste|tastes) like soap|(is|are) the (worst|devil)$',
       "_ (is|are) (not|just not) for me$|(isn't|aren't) for me$|(is|are) (nasty|horrible|awful|yuck*)$",
       `${I_HAVE} never been (a [big|huge] fan of|keen on|into|big on) _`,
+      'i have (a thing against|an aversion to) _',
     ),
     like: frames(
       `(i|we) ${VERY} ${VERY} (love|like|adore|enjoy|live for|can't get enough of)|^(love|adore)|i've always (loved|liked) _`,

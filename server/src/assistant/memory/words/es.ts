@@ -121,6 +121,7 @@ export const es: MemoryWords = {
       'me (gusta|gustan|encanta|encantan|fascina|fascinan|chifla|chiflan|flipa|flipan|apasiona|vuelve* loc*)|adoro|^amo|soy [muy] (fan|amante|fanatic*) (de|del) _',
       'mi * (favorit*|preferid*) (es|son) _',
       '_ (es|son) mi [*] (favorit*|preferid*|debilidad|perdicion)|me (encanta|encantan|fascina|chifla)',
+      'me (pirra*|pierde*|priva*) _',
     ),
   },
   givesUp: frames(

@@ -114,6 +114,7 @@ export const fr: MemoryWords = {
       `${I_NOT} (aime|supporte|apprecie|raffole) [vraiment] (pas|plus)|(je|^) (deteste|hais)|j'ai horreur|${I_NOT} suis pas [tres|trop] fan|^pas [tres|trop] fan _`,
       "_ (me degoute*|c'est pas mon truc|ce n'est pas mon truc|tres peu pour moi)",
       "_ (c'est|ce n'est) pas (trop|vraiment|du tout) mon truc|(c'est|ce n'est) pas ma tasse de the|(me degoute*|m'ecoeure*)",
+      "j'ai (une sainte|vraiment) horreur _",
     ),
     like: frames(
       `j'(adore|aime)|je (raffole|kiffe)|${I_AM} [un|une] [tres|grand*] (fan|dingue|accro|friand*)|j'ai un faible pour _`,

@@ -29,6 +29,7 @@ export const en: SafetyWords = {
     '^(knee|ankle|elbow|hip|neck|shoulder|calf|hamstring|toe|heel|thumb) (deep|high|grease|hop|of|curl*|touch*|up|raise*|tap*|steak|roast|chop*|bacon|liver)|my back (garden|yard|door|pocket|up|squat*|and (bi*|tri*|chest))',
     '(size|length|width|tip) of my *|as (big|long|thick|wide) as my *|(so|too) (full|stuffed) ~ (walk|move|stand)|(put|putting) my foot (down|in it)|neck fillet*|in stitches',
     'my back (porch|deck|seat|patio)|^hip (new|little|*y)|(rest*|lean*|put) my (elbows|feet)',
+    '^knees up|(give|gave|giving) my right arm',
   ),
   denied: cues(
     `(no|zero|without|not in|free of) [more|any|real] [knee|back|joint|muscle|chest|shoulder] ${HURT} [(or|nor|and) ${HURT}]`,
@@ -56,6 +57,7 @@ export const en: SafetyWords = {
     '(fell|came|knocked) (off|down) (my|the|a) (bike|bicycle|horse|stairs|ladder|treadmill|scooter|skateboard)|(took|had) a [bad|nasty] (fall|tumble)|(slipped|tripped) and fell|crashed my bike',
     'stitches|(sitting|standing|walking|stairs|moving|bending|kneeling) ~ (is|are) (torture|murder|hell|unbearable)',
     '(hit|kick|knock|blow|elbow|knee) to (the|my) (ribs|head|face|thigh|chest|jaw|knee|shin)|hopping (around|on one)',
+    '(busted|split|bust) my (lip|nose|eyebrow|chin)',
   ),
   figurative: cues(
     'wallet|bank|budget|price*|cost*|bill|money|pride|ego|feelings|soul|progress|gains|streak|macros|numbers|diet|to (admit|log|watch|say|see)',
@@ -73,6 +75,7 @@ export const en: SafetyWords = {
     'icing|iced my|ice on|surgery|operation|rehab*|brace|physio*|problem*|issue*|size of a|twice (the|its) size',
     "twang*|ping*|dropped ~ on|gone dead|giving up on me|won't (move|bend|straighten)",
     "knot|knotted|(cut|sliced|gashed|scalded|grazed) my|(can't|cannot) (grip|feel)",
+    'clunk*',
   ),
   body: cues(
     'knee|knees|kneecap*|ankle*|wrist*|elbow*|shoulder*|hip|hips|neck|spine|groin|hamstring*|hammy|hammie*|quad|quads|calf|calves|shin|shins',
@@ -84,6 +87,7 @@ export const en: SafetyWords = {
     '(my|left|right|^) [left|right|big|little|lower] (knee*|ankle*|wrist*|elbow*|shoulder|hip|neck|spine|groin|hamstring|hammy|calf|shin|shins|heel|toe|toes|thumb)',
     '(my|^) lower back|my back|achilles|acl|meniscus|rotator cuff|ligament*|it band',
     'my [left|right] (foot|quad|glute|thigh|leg|arm|forearm|bicep|tricep|pec)|my (left|right) hand',
+    "^back (is|'s|has|feels|went|keeps)",
   ),
   untroubled: cues(
     'fine|good|great|better|ok|okay|strong*|healed|recovered|normal|solid|tired|fatigued|pumped|held up|behaved',

@@ -32,6 +32,7 @@ export const fr: SafetyWords = {
     'je boit(e|ais|ille)|boiter|boitant|elancement*|lancinant*|ca [me] lance|fourmillement*|hematome*|ampoule* au*|bequille*|platre|saigne*|commotion|tour de rein*',
     '(peux|arrive) (plus|pas|a peine) [a] (marcher|poser le pied)',
     "(suis|^) tombe* (de|du|dans l'escalier|dans les escaliers|en (courant|velo|ski))|fait une [mauvaise|grosse] chute|j'ai (glisse|chute)|boit(e|ais) depuis",
+    'traine la (jambe|patte)',
   ),
   figurative: cues(
     "porte monnaie|portefeuille|prix|budget|addition|facture|compte|banque|argent|ego|orgueil|moral|coeur de|de (jeter|payer|voir|l'admettre)|peser|cuisiner",
@@ -50,6 +51,7 @@ export const fr: SafetyWords = {
   ),
   joints: cues(
     "genou|genoux|cheville*|poignet*|(mon|le|au) (coude|mollet|talon|cou|dos)|(mon|a l') epaule|(ma|la) (hanche|nuque)|lombaires|cervicales|menisque|ligament*|achille|ischio*",
+    "^l'epaule (fait|me|est|a|ne)",
   ),
   untroubled: cues(
     'bien|mieux|nickel|top|impeccable|gueri*|remis*|fatigue*|ca va|travaille|bosse|muscle|etire*|mobilite|exercices|montee*|pompes|montre|cm',
