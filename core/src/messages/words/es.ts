@@ -57,7 +57,7 @@ export const ES: MessageWords = {
     'diciembre',
   ],
   date: '# de @',
-  lastWeek: 'pasado(?! mañana)',
+  lastWeek: 'pasado(?! mañana| por agua)',
   slots: {
     breakfast: `${FOR}desayun(o|ar|é|ado|amos), (por|en|a|de) la mañana`,
     lunch: `${FOR}almuerzo, (para |de )?(almorzar|almorcé|almorzado|almorzamos), (al? )?mediodía, (para|(?<!acabo )de) comer,

@@ -30,6 +30,11 @@ describe('Spanish and French foods', () => {
     expect(tell(text, locale).keys).toEqual(keys);
   });
 
+  it('does not take the "pasado" of a soft-boiled egg for last week', () => {
+    const [entry] = new Conversation({ locale: 'es' }).say('un huevo pasado por agua').proposedEntries;
+    expect(entry?.items).toHaveLength(1);
+  });
+
   it('does not take a stir-fry for a skipped meal', () => {
     const say = (text: string) => new Conversation({ locale: 'es' }).say(text).proposedEntries;
     expect(say('Almorcé lomo saltado')).toHaveLength(1);
