@@ -29,6 +29,7 @@ describe('English phrasing', () => {
     ['I keep almonds at work, and today I ate 44 g of almonds', 'almonds'],
     ['Pizza night! Two slices of pepperoni pizza', 'pizza-pepperoni'],
     ['half a slice from a large pizza', 'pizza'],
+    ['Sam brought cookies to work and I had two cookies', 'cookie'],
     ['water melon', 'watermelon'],
     ['half a pepper', 'bell-pepper'],
     ['40 g of mung beans, dry', 'mung-beans-dry'],
@@ -44,6 +45,11 @@ describe('English phrasing', () => {
     ['Smoothie: 1 banana, 200 ml milk, 30 g oats', ['banana', 'milk', 'oats']],
   ])('counts each food of "%s" once', (text, keys) => {
     expect(tell(text).keys).toEqual(keys);
+  });
+
+  it('ends the list of what a food was cooked in', () => {
+    const alone = tell('rice').items[0]?.grams;
+    expect(tell('100 g of spinach cooked in butter and rice').items.at(-1)?.grams).toBe(alone);
   });
 
   it('weighs dried beans that were boiled as boiled', () => {

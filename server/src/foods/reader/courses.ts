@@ -58,6 +58,13 @@ function isInSameCup(phrase: FoodPhrase, { main, parts }: Course, language: Lang
   );
 }
 
+/** In "cauliflower cooked in butter, and a yogurt" the list of what it was cooked in has ended. */
+function closesParts({ parts }: Course, next: CatalogueFood | undefined, language: Language): boolean {
+  const last = parts.at(-1);
+  if (last?.role !== 'ingredient' || !isKind(headFood(last.phrase, language), 'fat')) return false;
+  return (parts.length === 1 && last.phrase.closers[0] === 'comma') || !isKind(next, 'vegetable');
+}
+
 function roleOf(phrase: FoodPhrase, course: Course | undefined, lexicon: Lexicon): FoodMention['role'] {
   const { language } = lexicon;
   const { joiner, closers, tokens } = phrase;
@@ -112,6 +119,7 @@ function roleOf(phrase: FoodPhrase, course: Course | undefined, lexicon: Lexicon
   if (joiner === 'cookedIn' || joiner === 'madeOf' || (isCookingFat && isBare(phrase))) return 'ingredient';
   if (joiner === 'with' || joiner === 'on')
     return food?.key === 'water' && !isBare(phrase) ? 'main' : 'addition';
+  if (joiner === 'and' && !isTopping(food) && closesParts(course, food, language)) return 'main';
   const hasOwnArticle =
     tokens.some((token) => is(token, 'article')) && !tokens.some((token) => is(token, 'unit'));
   const listsFillings =

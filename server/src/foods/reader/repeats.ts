@@ -42,7 +42,7 @@ function bringsUp(
 ): boolean {
   const isTalkedOf =
     first.sentence < phrase.sentence ||
-    first.closers.some((closer) => ['stop', 'end', 'have', 'eat', 'cookedIn'].includes(closer));
+    first.closers.some((closer) => ['stop', 'end', 'or', 'have', 'eat', 'cookedIn'].includes(closer));
   const saysMore = !isBare(phrase) || general !== listed || has(phrase, 'article');
   const isLoose =
     first.joiner !== 'with' && first.joiner !== 'without' && !has(first, 'article') && isBare(first);
