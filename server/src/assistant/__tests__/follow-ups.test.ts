@@ -119,3 +119,31 @@ test.each(TONES)('the %s tone never greets two meals in a row with the same word
   );
   expect(texts.filter((text, at) => text === texts[at - 1])).toEqual([]);
 });
+
+test.each([
+  ['en', 'a latte', 'but with oat milk', 'a latte with oat milk'],
+  ['en', 'toast and a flat white', 'oat milk instead', 'toast and a flat white with oat milk'],
+  ['fr', 'un latte', "mais avec du lait d'avoine", "un latte au lait d'avoine"],
+] as const)('in %s, "%s" then "%s" gives the foods of "%s"', (locale, meal, change, atOnce) => {
+  const chat = new Conversation({ locale });
+  chat.say(meal);
+  const foodsOf = (reply) => itemsOf(reply).map(({ foodId, kcal }) => ({ foodId, kcal }));
+  expect(foodsOf(chat.say(change))).toEqual(foodsOf(new Conversation({ locale }).say(atOnce)));
+});
+
+test('more of what a dish holds comes on top of it', () => {
+  const chat = new Conversation();
+  const [before] = chat.say('a cheeseburger').proposedEntries;
+  expect(chat.say('plus cheese').proposedEntries[0].kcal).toBeGreaterThan(before.kcal);
+});
+
+test('a meal that the user forgot to log is its own entry, and a forgotten item joins the last', () => {
+  const afterPizza = (text: string) => {
+    const chat = new Conversation();
+    chat.say('a slice of pizza');
+    chat.confirm();
+    return itemsOf(chat.say(text)).map(({ name }) => name);
+  };
+  expect(afterPizza('forgot to log an apple')).toEqual(['apple']);
+  expect(afterPizza('forgot the apple')).toEqual(['pizza', 'apple']);
+});

@@ -4,6 +4,7 @@ import type { MealItem } from '@tracker/core/records/meals';
 import { kindOf } from '../../foods/food-kinds';
 import { findSource } from '../../foods/food-sources';
 import type { FoodMention } from '../../foods/mention';
+import { traitsLentBy } from '../../foods/variants';
 import type { Turn } from '../account-view';
 import { listedFoodOf, nearestItem } from '../meals/item-foods';
 import type { Target } from '../meals/targets';
@@ -79,6 +80,14 @@ function removal({ part, items, likeness }: Match, instruction: Instruction, tar
   return [countChange(items, -amount.quantity, target)];
 }
 
+/** "With oat milk" changes the milk in a latte. "Plus cheese" and "a glass of oat milk" come on top. */
+function added({ part, likeness }: Match, target: Target, turn: Turn): MealPart {
+  const listed =
+    part.kind === 'food' ? findSource(part.mention, itemContextOf(target, turn))?.listed : undefined;
+  const isOtherKind = listed !== undefined && traitsLentBy(listed).length > 0;
+  return likeness === 'inside' && isOtherKind && !figureOf(part) ? withRole(part, 'addition') : part;
+}
+
 function replacement(
   [first, ...others]: [Match, ...Match[]],
   olds: Match[],
@@ -113,7 +122,7 @@ export function editsFor(instruction: Instruction, matches: Match[], target: Tar
     return variant ? [variant] : amountEdits(instruction, target);
   }
   if (action === 'remove') return matches.flatMap((match) => removal(match, instruction, target));
-  if (action === 'add') return [{ kind: 'add', parts: matches.map(({ part }) => part) }];
+  if (action === 'add') return [{ kind: 'add', parts: matches.map((match) => added(match, target, turn)) }];
 
   // In a swap, "instead of fries" names the item that goes, and the new food takes its place.
   const leftOut = action === 'swap' ? [] : matches.filter(isLeftOut);

@@ -1,8 +1,10 @@
 import { MACROS, multiplyNutrition, roundNutrition } from '@tracker/core/diary/nutrition';
 import type { MealItem, Nutrition } from '@tracker/core/records/meals';
 
+import { findSource } from '../../foods/food-sources';
 import type { FoodMention } from '../../foods/mention';
 import { resolveFoods } from '../../foods/resolve-foods';
+import { traitsLentBy, variantWith } from '../../foods/variants';
 import { listedFoodOf, nearestItem } from './item-foods';
 import { served, type ItemContext, type Served } from './served';
 
@@ -13,6 +15,21 @@ function minus(whole: Nutrition, part: Nutrition): Nutrition {
   const left = { ...multiplyNutrition(whole, 1), kcal: Math.max(0, whole.kcal - part.kcal) };
   for (const macro of MACROS) left[macro] = left[macro] && Math.max(0, left[macro] - (part[macro] ?? 0));
   return roundNutrition(left);
+}
+
+/** A latte with oat milk is the oat latte, the same Food as if it had been said at once. */
+function asVariant(item: MealItem, mention: FoodMention, context: ItemContext): Served | null {
+  const dish = listedFoodOf(item, context);
+  const part = findSource(mention, context)?.listed;
+  if (!dish || !part || item.origin === 'stated' || item.usualMealId) return null;
+  const { key } = variantWith(dish, traitsLentBy(part));
+  if (key === dish.key) return null;
+  const amount = { quantity: item.quantity, unit: item.unit };
+  const { items, foods } = resolveFoods(
+    [{ food: { kind: 'catalogue', key }, said: '', amount, stated: null, role: 'main' }],
+    context,
+  );
+  return served(items, { foods });
 }
 
 /** Resolves the dish with and without the change, and takes the difference off the item as it stands. */
@@ -56,8 +73,13 @@ export function leaveOut(items: MealItem[], mention: FoodMention, context: ItemC
 /** Puts a food in place of its like: oat milk in a latte, two eggs for a usual's three. Null if it has none. */
 export function swapInside(items: MealItem[], mention: FoodMention, context: ItemContext): Served | null {
   const { index, likeness } = nearestItem(items, mention, context);
-  if (likeness === 'inside') return changeInside(items, index, mention, context);
   const item = items[index];
+  if (item && likeness === 'inside') {
+    const variant = asVariant(item, mention, context);
+    return variant
+      ? { ...variant, items: items.toSpliced(index, 1, ...variant.items) }
+      : changeInside(items, index, mention, context);
+  }
   if (!item?.usualMealId || !item.foodId || (likeness === 'same' && (mention.amount?.quantity ?? 1) === 1))
     return null;
   const amount = mention.amount ?? { quantity: item.quantity, unit: item.unit };

@@ -194,13 +194,13 @@ export const en: TalkWords = {
     rather: cues('^(no wait|wait no|scratch that|or rather|make that)|^[sorry|oops|no] i (mean|meant)'),
     also: cues(
       '^[oh|and] (can|could) (you|u) [please|also] add|^please add',
-      '^[oh|ah|ok|oops|sorry|wait|actually] (and|plus|also|add) [also|add]|^(with|throw in|include)',
+      '^[oh|ah|ok|oops|sorry|wait|actually] (and|plus|also|add) [also|add]|^[but|only|except] with|^(throw in|include)',
       'i also|(too|as well)$',
     ),
     withIt: cues(
       "[i] had (it|that|them) with|(don't|do not) forget",
       '[it|they|that] (came|comes) with|washed (it|them|that) down with',
-      '[i] (forgot|forgotten|missed) [to (say|add|mention|log)|about]',
+      '[i] (forgot|forgotten|missed) [to (say|add|mention)|about]',
       '(with|to|on|in|alongside) (it|that|them|this)|on the side|on top|to go with',
       'for (dessert|pudding|afters)|there was also',
     ),
@@ -208,6 +208,7 @@ export const en: TalkWords = {
     multiple: cues('double*|twice|triple*|halve|times|x'),
     fresh: cues(
       "just (had|ate|drank|finished|got|grabbed|ordered|made|cooked|bought|downed|demolished)|later|now|^then|afterwards|(i'm|am) (having|eating)",
+      'forgot to (log|track|record)',
     ),
   },
   reply: {

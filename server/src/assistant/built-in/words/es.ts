@@ -130,6 +130,7 @@ export const es: TalkWords = {
     each: cues('cada (un(o|a)|unidad)|por (unidad|pieza)'),
     rather: cues('^(mejor dicho|digo|no espera)|^[perdón] (quise|quería) decir'),
     also: cues(
+      '^pero con',
       '^[ah|ay|uy|oh] (y|e|más|también|además|con) [también|además]|(añade|agrega|suma)[le|me]|también',
     ),
     withIt: cues(

@@ -123,7 +123,10 @@ export const fr: TalkWords = {
     only: cues('juste|seulement|que'),
     each: cues("chacun*|pièce|l'unité"),
     rather: cues('^(non attends|ou plutôt)|^[pardon] je (veux|voulais) dire'),
-    also: cues('^[ah|oh|oups] (et|plus|aussi|avec) [aussi]|(ajoute|rajoute)[z|r]|aussi|en plus'),
+    also: cues(
+      '^mais avec',
+      '^[ah|oh|oups] (et|plus|aussi|avec) [aussi]|(ajoute|rajoute)[z|r]|aussi|en plus',
+    ),
     withIt: cues(
       "[j'ai] (oublié|oubliais) [de (dire|noter|préciser)]|avec (ça|cela)|avec$",
       'en (dessert|accompagnement)|à côté|il manque',
