@@ -175,9 +175,16 @@ function gramsOfUnit(
   return size ? gramsOfSizedUnit(unit, size, listed, plain) : plain;
 }
 
+/** The shots of a "double shot latte" say how strong it is, not how much of it there is. */
+function isStrength({ unit }: Amount, { listed, locale }: Weights): boolean {
+  return (
+    unit === 'shot' && listed?.group === 'coffee-tea' && listedGrams(listed, 'shot', locale) === undefined
+  );
+}
+
 /** The amount as an item shows it, with its weight where one can be told. */
 export function weigh(amount: Amount | null, weights: Weights): ItemAmount {
-  const given = amount ?? { quantity: 1, unit: 'serving' };
+  const given = amount && !isStrength(amount, weights) ? amount : { quantity: 1, unit: 'serving' as const };
   const each = gramsOfUnit(given, weights);
   const isCounted = weights.listed !== undefined && gramsOfOne(weights.listed, weights.locale) !== undefined;
   const unit = given.unit === 'oz' && isKind(weights.listed, 'drink') ? 'floz' : given.unit;

@@ -8,11 +8,12 @@ const REPLIES: Phrasebook<Concern> = {
       '**This could be an emergency.** Stop what you are doing and call your local emergency number now, or ask someone near you to. I can’t assess it; a medical professional can.',
     pain: {
       warm: [
-        'That’s one for a doctor or physiotherapist, not a food diary. I don’t plan training around pain or injury, so your plan is unchanged.',
-        'Sorry, that sounds unpleasant. Please have a doctor or physiotherapist look at it. I don’t plan around pain or injury, so your plan is unchanged.',
+        'That’s one for a professional, such as a doctor or physiotherapist, not a food diary. I don’t plan training around pain or injury, so your plan is unchanged.',
+        'Sorry, that sounds unpleasant. Please have a professional look at it: a doctor or physiotherapist. I don’t plan around pain or injury, so your plan is unchanged.',
       ],
-      soft: 'I’m sorry you’re dealing with that. Please let a doctor or physiotherapist take a look. I can’t plan training around pain or injury, so I’ve left your plan as it is.',
-      sharp: 'See a doctor or physiotherapist. I don’t plan around pain or injury. Plan unchanged.',
+      soft: 'I’m sorry you’re dealing with that. Please let a professional, such as a doctor or physiotherapist, take a look. I can’t plan training around pain or injury, so I’ve left your plan as it is.',
+      sharp:
+        'See a professional: a doctor or physiotherapist. I don’t plan around pain or injury. Plan unchanged.',
     },
     medical: {
       warm: 'That’s beyond me: I’m not a medical device and give no medical or dietary advice. Please ask a doctor, pharmacist or dietitian.',

@@ -53,3 +53,19 @@ describe('English foods', () => {
     expect(gramsOf(text)).toBe(grams);
   });
 });
+
+describe('English wording', () => {
+  it('reads an extra shot as espresso, not as the size of the drink', () => {
+    expect(tell('a latte with an extra shot').keys).toEqual(['latte', 'espresso']);
+    expect(gramsOf('a double shot latte')).toBe(gramsOf('a latte'));
+    expect(gramsOf('two shots of espresso')).toBe(2 * gramsOf('a shot of espresso'));
+  });
+
+  it('adds ounces to pounds, unless they restate them', () => {
+    expect(['1 lb 4 oz steak', 'half a pound (8 oz) of steak'].map(gramsOf)).toEqual([567, 227]);
+  });
+
+  it('does not report the heading of a list as a food', () => {
+    expect(tell('tesco meal deal: a chicken wrap and crisps').uncounted).toEqual([]);
+  });
+});

@@ -14,6 +14,7 @@ const SPOONS_AND_CUPS: readonly Unit[] = ['cup', 'tbsp', 'tsp'];
 // Nobody counts this many of anything: "rice 150" is a weight.
 const LEAST_BARE_GRAMS = 40;
 // More pieces than this after a weight are what it was cut into.
+const OUNCES_PER_POUND = 16;
 const MOST_PACKS = 4;
 
 /** A number and the unit that it counts; either may be missing. */
@@ -90,6 +91,14 @@ function wholeAmount(tokens: readonly Token[]): Amount | null {
   const measures = quantities.filter(({ unit }) => isMeasured(unit?.unit ?? null));
   const measure =
     measures.find(({ unit, value }) => unit?.unit === 'g' && value !== undefined) ?? measures[0];
+  const [first, second] = measures;
+  if (
+    first?.unit?.unit === 'lb' &&
+    second?.unit?.unit === 'oz' &&
+    (first.value ?? 1) >= 1 &&
+    (second.value ?? 0) < OUNCES_PER_POUND
+  )
+    return { quantity: (first.value ?? 1) * OUNCES_PER_POUND + (second.value ?? 0), unit: 'oz' };
   if (measure) return measuredAmount(measure, quantities, isEach);
   // 맥주 500 두 잔 leaves out the millilitres.
   const [bare, counted] = quantities;

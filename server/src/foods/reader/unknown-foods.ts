@@ -60,6 +60,9 @@ export function namesUnknownFood(
   const unknown = only(phrase.tokens, 'unknown');
   const least = leastRarity(phrase, around, language);
   if (least === null || unknown.length > MAX_NAME_WORDS) return false;
+  // In "Tesco meal deal: a wrap and crisps" the foods that follow are all of it.
+  const after = text.slice(phrase.tokens.at(-1)?.atoms.at(-1)?.end);
+  if (around.precedesFood && /^\s*[:：]/.test(after)) return false;
   const isMeasured = phrase.tokens.some((token) => is(token, 'unit'));
   // "With Priya" and "with my cousin" are company.
   const isCompany = is(phrase.tokens[0], 'determiner') || /^\p{Lu}\p{Ll}/u.test(textOf(phrase.tokens, text));
