@@ -153,15 +153,11 @@ it('sends what a closed tab had queued, and not what it had cancelled', async ()
   await other.goto('/conversation');
   for (const tab of [page, other]) await tab.getByText('Tell me what you ate').waitFor();
   await page.context().setOffline(true);
-  for (const text of ['a pear', 'a plum']) {
-    await field(other, 'Message').fill(text);
-    await button(other, 'Send').click();
-  }
+  for (const text of ['a pear', 'a plum']) await queueMessage(other, text);
   await page.getByText('a plum').waitFor();
   await button(other, 'Cancel').first().click();
   await page.getByText('a pear').waitFor({ state: 'detached' });
   await other.close();
   await Promise.all([page.waitForResponse('**/chat'), page.context().setOffline(false)]);
-  const said = (await account.pullAll()).filter((row) => row.table === 'chatMessage' && row.role === 'user');
-  expect(said).toMatchObject([{ text: 'a plum' }]);
+  expect(await sentTexts(account)).toEqual(['a plum']);
 });

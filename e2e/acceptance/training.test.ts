@@ -8,7 +8,7 @@ const app = setUpApp();
 const today = () => localDay(new Date(), 'UTC');
 const choose = (within, name) => within.getByRole('radio', { name, exact: true }).click();
 const dayText = (page, weekday) => page.getByRole('group', { name: new RegExp(`^${weekday}`) }).innerText();
-const SESSION = /(Easy|Moderate|Hard)$/;
+const SESSION = /, (Easy|Moderate|Hard), \d/;
 
 /** Next week, so that every day can be planned whichever day the test runs on. */
 async function openNextWeek(options = {}) {

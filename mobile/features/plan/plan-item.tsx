@@ -74,7 +74,7 @@ export function PlanItem({
 }): ReactNode {
   const { t } = useTranslation();
   const time = useItemTime()(item);
-  const label = [item.name, time, t(`plan.intensity.${item.intensity}`), tag?.text]
+  const label = [item.name, t(`plan.intensity.${item.intensity}`), tag?.text, time]
     .filter(Boolean)
     .join(', ');
   return (

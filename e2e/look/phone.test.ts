@@ -1,0 +1,4 @@
+import { PHONE } from '../support/browser';
+import { checkEveryScene } from './scene-checks';
+
+checkEveryScene(PHONE);

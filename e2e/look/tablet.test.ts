@@ -1,0 +1,4 @@
+import { TABLET } from '../support/browser';
+import { checkEveryScene } from './scene-checks';
+
+checkEveryScene(TABLET);
