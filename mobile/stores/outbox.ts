@@ -92,7 +92,7 @@ async function deliver(account: Account, request: ChatRequest): Promise<void> {
   if (hasPhoto(request) && !photo) return keep(account, { request, state: 'failed' });
   try {
     // The assistant must see what was logged or deleted before this message.
-    await account.replica.push();
+    if (account.replica.hasUnsent()) await account.replica.push();
     const answer = await account.api<ChatResponse>('POST', '/chat', {
       body: { ...request, photo },
       timeoutMs: REPLY_TIMEOUT_MS,

@@ -1,6 +1,7 @@
 import { createApp } from './app';
+import { Conversation } from './assistant/conversation';
 import type { OpenDatabase } from './database/database';
-import { readFoods } from './foods/read-foods';
+
 import { listen, type Listener } from './http/listen';
 import type { Services } from './services';
 
@@ -13,8 +14,8 @@ export async function startServer(
 ): Promise<Listener> {
   try {
     const listener = await listen(await createApp({ ...services, database }), services.settings);
-    // The first reading builds the reader's index. Doing it now spares the first message the wait.
-    setTimeout(() => readFoods('two eggs and toast', 'en', []), WARM_UP_DELAY_MS).unref();
+    // The first reading builds the reader's index and patterns. Doing it now spares the first message the wait.
+    setTimeout(() => new Conversation().say('I had two eggs and a slice of toast'), WARM_UP_DELAY_MS).unref();
     return { url: listener.url, close: () => listener.close().finally(closeDatabase) };
   } catch (error) {
     await closeDatabase();

@@ -28,7 +28,7 @@ export interface ConversationOptions {
   timeZone?: string;
 }
 
-/** An account and its chat in memory, for tests and benchmarks: the route's work without its database. */
+/** An account and its chat in memory: the route's work without its database. */
 export class Conversation {
   locale: Locale;
   sentAt: string;

@@ -147,3 +147,8 @@ test('a meal that the user forgot to log is its own entry, and a forgotten item 
   expect(afterPizza('forgot to log an apple')).toEqual(['apple']);
   expect(afterPizza('forgot the apple')).toEqual(['pizza', 'apple']);
 });
+
+test('in Korean, eating with someone is the user’s meal, and their eating is not', () => {
+  const entriesFor = (text: string) => new Conversation({ locale: 'ko' }).say(text).proposedEntries.length;
+  expect(['친구들이랑 삼겹살 먹었어', '친구랑 동생이 피자 먹었어'].map(entriesFor)).toEqual([1, 0]);
+});
