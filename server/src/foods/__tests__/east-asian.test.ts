@@ -50,3 +50,7 @@ describe('how much a Korean, Japanese or Chinese message means', () => {
     expect(tell(text, locale).items.map((item) => Math.round(item.grams ?? 0))).toEqual([grams]);
   });
 });
+
+test('does not read the conditional ending たら as cod', () => {
+  expect(tell('バナナを食べたらお腹いっぱい', 'ja').keys).toEqual(['banana']);
+});
