@@ -28,7 +28,11 @@ export function ChatScreen(): ReactNode {
   const timeZone = useClock((clock) => clock.timeZone);
   const { turns, hasEarlier, showEarlier } = useChatScreen();
   const latest = turns.at(-1);
-  const scroll = useChatScroll(turns[0]?.id, latest?.reply?.id ?? latest?.id);
+  const { holdPlace, ...scroll } = useChatScroll(latest?.reply?.id ?? latest?.id);
+  const readBack = (): void => {
+    holdPlace();
+    showEarlier();
+  };
   const days = turns.map((turn) => localDay(turn.writtenAt, timeZone));
   return (
     <Page style={{ paddingTop: insets.top }}>
@@ -57,7 +61,7 @@ export function ChatScreen(): ReactNode {
       >
         <Column>
           <Stack $gap={16}>
-            {hasEarlier && <Button small look="plain" label={t('chat.showEarlier')} onPress={showEarlier} />}
+            {hasEarlier && <Button small look="plain" label={t('chat.showEarlier')} onPress={readBack} />}
             {turns.length === 0 && (
               <>
                 <EmptyState

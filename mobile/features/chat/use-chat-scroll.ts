@@ -5,18 +5,17 @@ const NEAR_END = 80;
 
 interface ChatScroll extends ScrollViewProps {
   ref: RefObject<ScrollView | null>;
+  /** Call at the top of the list, before earlier turns are added above it. */
+  holdPlace(): void;
 }
 
 /**
  * Keeps the end in view whenever a message is sent or answered, and as the keyboard opens, unless the
- * user has scrolled back since. Then it holds their place when earlier turns are added above.
+ * user has scrolled back since.
  */
-export function useChatScroll(
-  firstTurnId: string | undefined,
-  newestMessageId: string | undefined,
-): ChatScroll {
+export function useChatScroll(newestMessageId: string | undefined): ChatScroll {
   const ref = useRef<ScrollView>(null);
-  const place = useRef({ offset: 0, contentHeight: 0, isFollowing: true, firstTurnId });
+  const place = useRef({ offset: 0, contentHeight: 0, isFollowing: true, isHeld: false });
 
   function follow(): void {
     if (place.current.isFollowing) ref.current?.scrollToEnd({ animated: false });
@@ -29,6 +28,9 @@ export function useChatScroll(
 
   return {
     ref,
+    holdPlace: () => {
+      place.current = { ...place.current, isFollowing: false, isHeld: true };
+    },
     scrollEventThrottle: 16,
     onLayout: follow,
     onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
@@ -41,11 +43,9 @@ export function useChatScroll(
     },
     onContentSizeChange: (_, contentHeight) => {
       const before = place.current;
-      if (!before.isFollowing && before.firstTurnId !== firstTurnId) {
-        ref.current?.scrollTo({ y: before.offset + contentHeight - before.contentHeight, animated: false });
-      }
-      place.current = { ...before, contentHeight, firstTurnId };
-      follow();
+      place.current = { ...before, contentHeight, isHeld: false };
+      if (before.isHeld) ref.current?.scrollTo({ y: contentHeight - before.contentHeight, animated: false });
+      else follow();
     },
   };
 }
