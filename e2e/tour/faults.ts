@@ -6,14 +6,26 @@ import { FILLS, MARKS, SIZE, type Scheme } from '../../mobile/constants/theme';
 
 const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+/** At a list's edge axe sees only the unclipped words of a row, and then misses them in a complete label. */
+async function saysAllItsText(page: Page, selector: string): Promise<boolean> {
+  const control = page.locator(selector).first();
+  const wordsOf = (text: string | null): string => (text ?? '').toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return wordsOf(await control.getAttribute('aria-label')).includes(wordsOf(await control.innerText()));
+}
+
 async function accessibilityFaults(page: Page): Promise<string[]> {
   if (!(await page.evaluate('"axe" in window'))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
     `axe.run({ runOnly: ${JSON.stringify(AXE_TAGS)}, resultTypes: ['violations'] })`,
   );
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
-  );
+  const faults = [];
+  for (const { id, nodes } of violations) {
+    for (const { html, target } of nodes) {
+      if (id === 'label-content-name-mismatch' && (await saysAllItsText(page, String(target[0])))) continue;
+      faults.push(`${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`);
+    }
+  }
+  return faults;
 }
 
 /** Light backgrounds other than the dark theme's own accents. The theme previews and Apple's button are light on purpose. */
